@@ -1,0 +1,33 @@
+const expoPreset = require("jest-expo/jest-preset");
+
+// These packages are published as untranspiled JSX or ES modules.
+const transformIgnorePatterns = [
+  "/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation))",
+  ...expoPreset.transformIgnorePatterns.slice(1),
+];
+
+function createPlatformProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: [
+      "<rootDir>/test/{acceptance,components,device,screens,widgets}/**/*.test.js",
+      "<rootDir>/test/*.test.js",
+    ],
+    transformIgnorePatterns,
+  };
+}
+
+module.exports = {
+  // The first render in a worker transpiles React Native.
+  testTimeout: 120_000,
+  projects: [
+    {
+      displayName: "node",
+      testMatch: ["<rootDir>/test/{database,domain,services,utils}/**/*.test.js"],
+    },
+    createPlatformProject("ios"),
+    createPlatformProject("android"),
+    { displayName: "browser", testMatch: ["<rootDir>/test/browser/**/*.test.js"] },
+  ],
+};

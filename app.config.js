@@ -105,7 +105,7 @@ module.exports = {
             ...WIDGET,
             label: WIDGET_TITLE,
             previewImage: "./assets/android-widget-preview.png",
-            minWidth: "130dp",
+            minWidth: "140dp",
             minHeight: "120dp",
             targetCellWidth: 4,
             targetCellHeight: 2,

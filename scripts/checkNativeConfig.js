@@ -11,11 +11,13 @@ const { after, before, describe, test } = require("node:test");
 const plist = require("@expo/plist").default;
 const { AndroidConfig } = require("expo/config-plugins");
 
+const appConfig = require("../app.config");
+
 const PROJECT_DIRECTORY = path.join(__dirname, "..");
 const PREBUILD_INPUTS = ["package.json", "app.config.js", "assets", "plugins", "src/constants"];
 const MAPS_API_KEY = "example-maps-api-key";
 const APP_GROUP_ENTITLEMENTS = {
-  "com.apple.security.application-groups": ["group.com.tallyday.app"],
+  "com.apple.security.application-groups": [`group.${appConfig.ios.bundleIdentifier}`],
 };
 
 const outputDirectory = fs.mkdtempSync(path.join(os.tmpdir(), "tallyday-prebuild-"));

@@ -53,7 +53,7 @@ function drawWidgetPreview() {
       <text x="72" y="79" text-anchor="middle" font-size="36" ${title}>5</text>
       <text x="72" y="98" text-anchor="middle" ${caption}>days to go</text>
       <circle cx="150" cy="38" r="4" fill="${ringColor}"/>
-      <text x="160" y="42" ${caption}>In office since 09:12</text>
+      <text x="160" y="42" ${caption}>In since 09:12</text>
       <text x="146" y="64" font-size="16" ${title}>Head office</text>
       <text x="146" y="94" font-size="24" ${title}>2h 41m</text>
       <text x="146" y="116" ${caption}>7/12 in March</text>

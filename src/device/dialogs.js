@@ -1,0 +1,20 @@
+import { Alert } from "react-native";
+
+export function confirm({ title, message, confirmLabel, cancelLabel, isDestructive }) {
+  return new Promise((resolve) => {
+    const buttons = [
+      { text: cancelLabel, style: "cancel", onPress: () => resolve(false) },
+      {
+        text: confirmLabel,
+        style: isDestructive ? "destructive" : "default",
+        onPress: () => resolve(true),
+      },
+    ];
+    // On Android, the back button and a tap outside dismiss the dialog without pressing a button.
+    Alert.alert(title, message, buttons, { cancelable: true, onDismiss: () => resolve(false) });
+  });
+}
+
+export function alert({ title, message }) {
+  Alert.alert(title, message);
+}

@@ -1,0 +1,2 @@
+// Each Jest project resolves this to its own platform's tests.
+import "./platformTests";

@@ -1,0 +1,71 @@
+import { groupByKey } from "./collections";
+import { MINUTE_MS, getMonth, getWeekday } from "./dates";
+import { projectVisits } from "./geofence/closing";
+import { getLocalDate } from "./moments";
+import { calculateUnionMs, splitVisitByDate } from "./visits";
+
+export const DAY_TYPES = ["working", "holiday", "pto", "nonworking"];
+export const EMPTY_OVERRIDE = { type: null, forceCounted: null, planned: false };
+
+export const isWorkingDay = (day) => day.type === "working";
+export const isAttendedDay = (day) => day.isAttended;
+
+function getDayStatus(day, today, trackingStartDate) {
+  if (day.isAttended) return "attended";
+  if (!isWorkingDay(day)) return day.type;
+  if (day.date < today) return day.date >= trackingStartDate ? "missed" : "open";
+  return day.planned ? "planned" : "open";
+}
+
+function buildDay(date, { policy, override, holidayName, durationMs }) {
+  const weekday = getWeekday(date);
+  const isWorkday = policy.workdays.includes(weekday);
+  const weekdayType = isWorkday ? "working" : "nonworking";
+  const defaultType = holidayName ? "holiday" : weekdayType;
+  const type = override.type ?? defaultType;
+  const minutes = Math.floor(durationMs / MINUTE_MS);
+  return {
+    date,
+    weekday,
+    type,
+    defaultType,
+    holidayName,
+    // A scheduled day is a working day, or would be one but for a holiday or PTO.
+    isScheduled: type === "working" || (isWorkday && type !== "nonworking"),
+    isRequired: type === "working" && policy.requiredWeekdays.includes(weekday),
+    durationMs,
+    minutes,
+    minMinutes: policy.minMinutes,
+    forceCounted: override.forceCounted,
+    planned: override.planned,
+    isAttended: override.forceCounted ?? minutes >= policy.minMinutes,
+  };
+}
+
+/**
+ * Applies the day rules, as of `now`, to the stored records of a date range:
+ * `{ dates, policiesByMonth, holidays, overrides, visits, trackingStartDate }`.
+ */
+export function buildDays(records, now) {
+  const today = getLocalDate(now);
+  const indexByDate = (items) => groupByKey(items, (item) => item.date);
+  const overridesByDate = indexByDate(records.overrides);
+  const holidaysByDate = indexByDate(records.holidays);
+  const intervalsByDate = indexByDate(projectVisits(records.visits, now).flatMap(splitVisitByDate));
+
+  return records.dates.map((date) => {
+    const day = buildDay(date, {
+      policy: records.policiesByMonth.get(getMonth(date)),
+      override: overridesByDate.get(date)?.[0] ?? EMPTY_OVERRIDE,
+      holidayName: holidaysByDate.get(date)?.[0].name ?? null,
+      durationMs: calculateUnionMs(intervalsByDate.get(date) ?? []),
+    });
+    day.status = getDayStatus(day, today, records.trackingStartDate);
+    return day;
+  });
+}
+
+/** Returns the working days from `today` on that have not been attended. */
+export function listRemainingDays(days, today) {
+  return days.filter((day) => day.date >= today && isWorkingDay(day) && !day.isAttended);
+}

@@ -1,0 +1,37 @@
+import { openRepositories } from "../database";
+import { getMonth } from "../domain/dates";
+import { getLocalDate } from "../domain/moments";
+import { createTaskQueue } from "./taskQueue";
+
+/** Returns what every service function takes as its first argument. */
+export function createContext({ database, device }) {
+  const listeners = new Set();
+  const getUtcOffsetMinutes = (epochMs) => device.clock.getUtcOffsetMinutes(epochMs);
+  const getMomentAt = (epochMs) => ({ epochMs, utcOffsetMinutes: getUtcOffsetMinutes(epochMs) });
+  const getNow = () => getMomentAt(device.clock.getNowMs());
+  const getToday = () => getLocalDate(getNow());
+
+  return {
+    device,
+    repositories: openRepositories(database),
+
+    getUtcOffsetMinutes,
+    getMomentAt,
+    getNow,
+    getToday,
+    getCurrentMonth: () => getMonth(getToday()),
+
+    eventQueue: createTaskQueue(),
+    syncQueue: createTaskQueue(),
+    // Registering regions emits events, whose handlers wait for syncQueue.
+    regionQueue: createTaskQueue(),
+    // The last result of refreshDeviceStatus; null until the UI has been active.
+    deviceStatus: null,
+
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    notifyListeners: () => listeners.forEach((listener) => listener()),
+  };
+}

@@ -1,0 +1,65 @@
+// Reads a date range from the database and applies the day and month rules to it.
+
+import {
+  DAY_MS,
+  getMonth,
+  getMonthEnd,
+  getMonthStart,
+  listDates,
+  listMonths,
+  toUtcMidnightMs,
+} from "../domain/dates";
+import { buildDays } from "../domain/days";
+import { getLocalDate } from "../domain/moments";
+import { summarizeMonths } from "../domain/monthSummary";
+
+/**
+ * Returns bounds on the start of any visit that touches the range. They allow for a start on the
+ * date before and for any UTC offset.
+ */
+export function getVisitStartBounds(startDate, endDate) {
+  return [toUtcMidnightMs(startDate) - 2 * DAY_MS, toUtcMidnightMs(endDate) + 2 * DAY_MS];
+}
+
+function loadRecords({ repositories }, startDate, endDate) {
+  const months = listMonths(getMonth(startDate), getMonth(endDate));
+  return {
+    dates: listDates(startDate, endDate),
+    policiesByMonth: new Map(
+      months.map((month) => [month, repositories.policies.findForMonth(month)]),
+    ),
+    holidays: repositories.holidays.listBetween(startDate, endDate),
+    overrides: repositories.overrides.listBetween(startDate, endDate),
+    visits: repositories.visits.listTimesStartingBetween(
+      ...getVisitStartBounds(startDate, endDate),
+    ),
+    trackingStartDate: repositories.settings.get().trackingStartDate,
+  };
+}
+
+export function loadMonthRecords(context, firstMonth, lastMonth = firstMonth) {
+  return loadRecords(context, getMonthStart(firstMonth), getMonthEnd(lastMonth));
+}
+
+export function loadDays(context, startDate, endDate) {
+  return buildDays(loadRecords(context, startDate, endDate), context.getNow());
+}
+
+export function loadMonthSummaries(context, firstMonth, lastMonth) {
+  return summarizeMonths(loadMonthRecords(context, firstMonth, lastMonth), context.getNow());
+}
+
+export function loadMonthSummary(context, month) {
+  return loadMonthSummaries(context, month, month)[0];
+}
+
+/** Returns the date tracking began, or an earlier one that the user filled in. */
+export function findFirstTrackedDate({ repositories }) {
+  const firstVisit = repositories.visits.findFirst();
+  const dates = [
+    repositories.settings.get().trackingStartDate,
+    repositories.overrides.findFirstCorrectedDate(),
+    firstVisit && getLocalDate(firstVisit.startMoment),
+  ];
+  return dates.filter(Boolean).sort()[0] ?? null;
+}

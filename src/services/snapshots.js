@@ -1,0 +1,56 @@
+// MonthSnapshot holds one row for each ended month from the first tracked or corrected one.
+
+import { sumBy } from "../domain/collections";
+import { addMonths, getMonth } from "../domain/dates";
+import { findFirstTrackedDate, loadMonthSummaries } from "./records";
+
+function storeSnapshots(context, firstMonth, lastMonth) {
+  if (firstMonth > lastMonth) return;
+  for (const summary of loadMonthSummaries(context, firstMonth, lastMonth)) {
+    const { month, policy, available, target, attended, met, rawTarget, days } = summary;
+    const timedDays = days.filter((day) => day.isAttended && day.minutes > 0);
+    context.repositories.snapshots.save({
+      month,
+      policyId: policy.id,
+      available,
+      target,
+      attended,
+      met,
+      rawTarget,
+      timedDayCount: timedDays.length,
+      timedMinutes: sumBy(timedDays, (day) => day.minutes),
+    });
+  }
+}
+
+/** Recalculates the stored snapshots of the months that hold `dates`. */
+export function recalculateSnapshots(context, dates) {
+  const { firstMonth, lastMonth } = context.repositories.snapshots.getRange();
+  if (firstMonth === null) return;
+  for (const month of new Set(dates.map(getMonth))) {
+    if (month >= firstMonth && month <= lastMonth) storeSnapshots(context, month, month);
+  }
+}
+
+/** Adds the snapshots that are missing at either end, and removes those outside the range. */
+export function completeSnapshots(context) {
+  const { snapshots, settings } = context.repositories;
+  if (!settings.get().onboarded) return;
+  const firstMonth = getMonth(findFirstTrackedDate(context));
+  const lastMonth = addMonths(context.getCurrentMonth(), -1);
+
+  let stored = snapshots.getRange();
+  if (
+    stored.firstMonth !== null &&
+    (stored.firstMonth < firstMonth || stored.lastMonth > lastMonth)
+  ) {
+    snapshots.removeOutside(firstMonth, lastMonth);
+    stored = snapshots.getRange();
+  }
+  if (stored.firstMonth === null) {
+    storeSnapshots(context, firstMonth, lastMonth);
+  } else {
+    storeSnapshots(context, firstMonth, addMonths(stored.firstMonth, -1));
+    storeSnapshots(context, addMonths(stored.lastMonth, 1), lastMonth);
+  }
+}

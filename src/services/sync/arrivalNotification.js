@@ -1,0 +1,28 @@
+import { formatMonthName } from "../../utils/formatDate";
+import { formatCount } from "../../utils/formatText";
+import { formatMomentTime } from "../../utils/formatTime";
+import { loadMonthSummary } from "../records";
+
+function buildArrivalNotification(context, visit) {
+  const { month, met, remainingRequired } = loadMonthSummary(context, context.getCurrentMonth());
+  const time = formatMomentTime(visit.startMoment, context.device.locale.uses24HourClock());
+  const progress = met
+    ? `Your ${formatMonthName(month)} target is met.`
+    : `${formatCount(remainingRequired, "day")} to go in ${formatMonthName(month)}.`;
+  return {
+    id: `arrival-${visit.id}`,
+    title: `Arrived at ${context.repositories.offices.find(visit.officeId).name}`,
+    body: `In since ${time}. ${progress}`,
+  };
+}
+
+export async function notifyArrival(context) {
+  const { visits, settings } = context.repositories;
+  const { notifications } = context.device;
+  const visit = visits.findOpen();
+  if (!visit || visit.arrivalNotified) return;
+  if (settings.get().notifyArrive && (await notifications.getPermission()) === "granted") {
+    await notifications.present(buildArrivalNotification(context, visit));
+  }
+  visits.markArrivalNotified(visit.id);
+}

@@ -1,0 +1,92 @@
+import { DAY_MS } from "../../domain/dates";
+import { runIsolated } from "../taskQueue";
+import { buildEventDetails, findEventIdByMarker } from "./calendarEvents";
+
+const MAX_RECREATION_COUNT = 1;
+const DELETION_CHECK_RANGE_MS = 31 * DAY_MS;
+
+async function findSyncProblem({ device: { calendar } }, calendarId) {
+  if ((await calendar.getPermission()) !== "granted") return "denied";
+  const calendars = await calendar.listWritableCalendars();
+  return calendars.some(({ id }) => id === calendarId) ? null : "missing";
+}
+
+/** Turns sync off, and leaves a notice for the user, if the calendar cannot be written to. */
+async function verifyCalendar(context, calendarId) {
+  const calendarNotice = await findSyncProblem(context, calendarId);
+  if (!calendarNotice) return true;
+  context.repositories.settings.update({ calendarSyncOn: false, calendarNotice });
+  context.notifyListeners();
+  return false;
+}
+
+async function removeEvent(context, visit, calendarId) {
+  const eventId = visit.calendarEventId ?? (await findEventIdByMarker(context, calendarId, visit));
+  if (eventId) await context.device.calendar.deleteEvent(eventId);
+  context.repositories.calendarLinks.update(visit.id, { calendarEventId: null, calendarId: null });
+}
+
+async function writeEvent(context, visit, calendarId) {
+  const { calendar } = context.device;
+  const { calendarLinks } = context.repositories;
+  const details = buildEventDetails(context, visit);
+  if (visit.calendarEventId && (await calendar.updateEvent(visit.calendarEventId, details))) return;
+
+  let calendarEventId = await findEventIdByMarker(context, calendarId, visit);
+  if (!calendarEventId || !(await calendar.updateEvent(calendarEventId, details))) {
+    const calendarMissingCount = visit.calendarMissingCount + (visit.calendarEventId ? 1 : 0);
+    calendarLinks.update(visit.id, { calendarEventId: null, calendarMissingCount });
+    if (calendarMissingCount > MAX_RECREATION_COUNT) return;
+    calendarEventId = await calendar.createEvent(calendarId, details);
+  }
+  calendarLinks.update(visit.id, { calendarEventId, calendarId });
+}
+
+async function syncVisit(context, visitId, calendarId) {
+  const { visits, calendarLinks } = context.repositories;
+  const getFingerprint = (visit) =>
+    JSON.stringify([visit.deleted, buildEventDetails(context, visit)]);
+  const visit = visits.find(visitId);
+  const fingerprint = getFingerprint(visit);
+
+  const isInOtherCalendar = visit.calendarEventId !== null && visit.calendarId !== calendarId;
+  if (visit.deleted || isInOtherCalendar) await removeEvent(context, visit, calendarId);
+  if (!visit.deleted) {
+    const calendarEventId = isInOtherCalendar ? null : visit.calendarEventId;
+    await writeEvent(context, { ...visit, calendarEventId }, calendarId);
+  }
+  // A visit that changed during the calendar calls stays pending.
+  if (getFingerprint(visits.find(visitId)) === fingerprint) {
+    calendarLinks.update(visitId, { calendarPending: false });
+  }
+}
+
+export async function syncCalendar(context) {
+  const { settings, calendarLinks } = context.repositories;
+  const { calendarSyncOn, calendarId } = settings.get();
+  if (!calendarSyncOn) return;
+  const visitIds = calendarLinks.listPendingVisitIds();
+  if (visitIds.length === 0 || !(await verifyCalendar(context, calendarId))) return;
+  for (const visitId of visitIds) {
+    await runIsolated(`Calendar sync of visit ${visitId}`, () =>
+      syncVisit(context, visitId, calendarId),
+    );
+  }
+}
+
+/** Marks recent visits whose event is no longer listed; the next sync confirms and re-creates it. */
+export async function checkForDeletedEvents(context) {
+  const { settings, visits, calendarLinks } = context.repositories;
+  const { calendarSyncOn, calendarId } = settings.get();
+  if (!calendarSyncOn || !(await verifyCalendar(context, calendarId))) return;
+
+  const nowMs = context.getNow().epochMs;
+  const startMs = nowMs - DELETION_CHECK_RANGE_MS;
+  const query = { calendarIds: [calendarId], startMs: startMs - DAY_MS, endMs: nowMs + DAY_MS };
+  const eventIds = new Set((await context.device.calendar.listEvents(query)).map(({ id }) => id));
+  for (const { id, calendarEventId } of visits.listStartingBetween(startMs, nowMs)) {
+    if (calendarEventId && !eventIds.has(calendarEventId)) {
+      calendarLinks.update(id, { calendarPending: true });
+    }
+  }
+}

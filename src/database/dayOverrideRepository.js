@@ -27,12 +27,20 @@ export function createDayOverrideRepository(database) {
          ORDER BY date LIMIT 1`,
       )?.date ?? null,
 
+    findFirstCountedDate: () =>
+      database.getFirstSync(
+        "SELECT date FROM DayOverride WHERE forceCounted = 1 ORDER BY date LIMIT 1",
+      )?.date ?? null,
+
     /** An override that sets nothing is deleted. */
     save(override) {
       if (override.type === null && override.forceCounted === null && !override.planned) {
         database.runSync("DELETE FROM DayOverride WHERE date = ?", [override.date]);
       } else {
-        upsertRow(database, "DayOverride", "date", override);
+        upsertRow(database, "DayOverride", "date", {
+          ...override,
+          planned: override.planned ?? false,
+        });
       }
     },
   };

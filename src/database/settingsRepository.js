@@ -17,6 +17,10 @@ export function createSettingsRepository(database) {
       };
     },
 
+    /** Null before onboarding. */
+    getTrackingStartDate: () =>
+      database.getFirstSync("SELECT trackingStartDate FROM Settings").trackingStartDate,
+
     update(changes) {
       const row = { ...changes };
       if ("publicHolidays" in row) row.publicHolidays = JSON.stringify(row.publicHolidays);

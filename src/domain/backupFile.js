@@ -18,6 +18,12 @@ const omitId = ({ id, ...fields }) => fields;
 const toTimestamp = (moment) => moment && formatTimestamp(moment);
 const toMoment = (timestamp) => parseTimestamp(timestamp, () => 0);
 
+/** Only an open visit uses its repeated enter, and an edit can move the start past it. */
+function findRepeatedEnter({ startMoment, endMoment, repeatedEnterMoment }) {
+  const isInUse = endMoment === null && repeatedEnterMoment?.epochMs > startMoment.epochMs;
+  return isInUse ? repeatedEnterMoment : null;
+}
+
 export function serializeBackup({
   now,
   settings,
@@ -40,7 +46,7 @@ export function serializeBackup({
       officeId: visit.officeId,
       start: toTimestamp(visit.startMoment),
       end: toTimestamp(visit.endMoment),
-      repeatedEnter: toTimestamp(visit.repeatedEnterMoment),
+      repeatedEnter: toTimestamp(findRepeatedEnter(visit)),
       source: visit.source,
       needsReview: visit.needsReview,
       createdAt: new Date(visit.createdMs).toISOString(),
@@ -82,8 +88,9 @@ function parseDocument(text) {
     );
   }
   const result = safeParse(BackupSchema, json, { abortEarly: true });
-  if (!result.success)
+  if (!result.success) {
     throw createDamageError(`${getDotPath(result.issues[0])} is missing or invalid.`);
+  }
   return result.output;
 }
 
@@ -93,6 +100,7 @@ function validateItems(items, listName, validateItem) {
     try {
       return { ...item, ...validateItem(item) };
     } catch (error) {
+      if (!(error instanceof ValidationError)) throw error;
       throw createDamageError(`${listName}.${index}.${error.field} is invalid.`);
     }
   });

@@ -2,23 +2,21 @@
 
 import * as v from "valibot";
 
-import { isValidDate } from "./dates";
+import { isSupportedDate } from "./dates";
 import { DAY_TYPES } from "./days";
 import { parseTimestamp } from "./moments";
 
 export const BACKUP_FORMAT = "tallyday-backup";
 export const BACKUP_VERSION = 1;
 
-// The century bounds the number of months that a restore has to calculate.
-const isInSupportedCentury = (text) => text.startsWith("20");
-
-const DateSchema = v.pipe(v.string(), v.check(isValidDate), v.check(isInSupportedCentury));
+const DateSchema = v.pipe(v.string(), v.check(isSupportedDate));
 const IdSchema = v.pipe(v.number(), v.safeInteger(), v.minValue(1));
 
 const TimestampSchema = v.pipe(
   v.string(),
   v.check(
-    (timestamp) => isInSupportedCentury(timestamp) && parseTimestamp(timestamp, () => 0) !== null,
+    (timestamp) =>
+      isSupportedDate(timestamp.slice(0, 10)) && parseTimestamp(timestamp, () => 0) !== null,
   ),
 );
 

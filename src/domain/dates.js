@@ -25,6 +25,11 @@ export function isValidDate(value) {
   );
 }
 
+/** Dates that can be stored. The bounds limit how many months History and a restore calculate. */
+export function isSupportedDate(value) {
+  return isValidDate(value) && value >= "1900-01-01" && value <= "2099-12-31";
+}
+
 export function addDays(date, dayCount) {
   return toUtcDate(toUtcMidnightMs(date) + dayCount * DAY_MS);
 }

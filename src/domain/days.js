@@ -14,7 +14,7 @@ function getDayStatus(day, today, trackingStartDate) {
   if (day.isAttended) return "attended";
   if (!isWorkingDay(day)) return day.type;
   if (day.date < today) return day.date >= trackingStartDate ? "missed" : "open";
-  return day.planned ? "planned" : "open";
+  return day.planned && day.forceCounted !== false ? "planned" : "open";
 }
 
 function buildDay(date, { policy, override, holidayName, durationMs }) {
@@ -27,6 +27,7 @@ function buildDay(date, { policy, override, holidayName, durationMs }) {
   return {
     date,
     weekday,
+    isWorkday,
     type,
     defaultType,
     holidayName,

@@ -1,5 +1,5 @@
 import { ValidationError } from "./ValidationError";
-import { countDates, isValidDate } from "./dates";
+import { countDates, isSupportedDate } from "./dates";
 
 export const MAX_NAME_LENGTH = 40;
 const MAX_RANGE_DAY_COUNT = 366;
@@ -30,8 +30,8 @@ export function validateName(input, subject) {
 }
 
 export function validateDateRange(startDate, endDate) {
-  if (!isValidDate(startDate)) throw new ValidationError("startDate", "Choose the first day.");
-  if (!isValidDate(endDate)) throw new ValidationError("endDate", "Choose the last day.");
+  if (!isSupportedDate(startDate)) throw new ValidationError("startDate", "Choose the first day.");
+  if (!isSupportedDate(endDate)) throw new ValidationError("endDate", "Choose the last day.");
   if (endDate < startDate) {
     throw new ValidationError("endDate", "The last day can’t be before the first day.");
   }

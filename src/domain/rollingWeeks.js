@@ -1,6 +1,6 @@
 import { countMatches, sumBy } from "./collections";
 import { isAttendedDay, isWorkingDay, listRemainingDays } from "./days";
-import { roundFraction } from "./fractions";
+import { createFraction, roundFraction } from "./fractions";
 import { calculateRawTarget } from "./target";
 
 const WEEK_LENGTH = 7;
@@ -10,10 +10,26 @@ function summarizeWeek(days, firstTrackedDate) {
     startDate: days[0].date,
     attended: countMatches(days, isAttendedDay),
     available: countMatches(days, isWorkingDay),
+    workdayCount: countMatches(days, (day) => day.isWorkday),
     isTracked: days.some(
       (day) => day.isAttended || (day.isScheduled && day.date >= firstTrackedDate),
     ),
   };
+}
+
+/** Returns the weekly rate times `countedWeekCount`, unrounded. */
+function calculateWindowTarget(weeks, countedWeekCount, policy) {
+  const { weekCount, bestWeekCount } = policy.evaluationPeriod;
+  const available = countedWeekCount * policy.workdays.length;
+  const fullTarget = calculateRawTarget(policy, { available });
+  // Dropped weeks are the employer's allowance for leave, so leave lowers the target only
+  // when no week is dropped.
+  if (bestWeekCount < weekCount) return fullTarget;
+  // Each week is measured against its own workweek, which an earlier policy may have set.
+  return createFraction(
+    fullTarget.numerator * sumBy(weeks, (week) => week.available),
+    fullTarget.denominator * sumBy(weeks, (week) => week.workdayCount),
+  );
 }
 
 function evaluateWindow(weeks, policy) {
@@ -24,13 +40,8 @@ function evaluateWindow(weeks, policy) {
     .reverse()
     .sort((first, second) => second.attended - first.attended)
     .slice(0, countedWeekCount);
-  // Dropped weeks are the employer's allowance for leave, so leave lowers the target only
-  // when no week is dropped.
-  const available =
-    bestWeekCount === weekCount
-      ? sumBy(weeks, (week) => week.available)
-      : countedWeekCount * policy.workdays.length;
-  const target = roundFraction(calculateRawTarget(policy, { available }), policy.rounding);
+  const rawTarget = calculateWindowTarget(weeks, countedWeekCount, policy);
+  const target = roundFraction(rawTarget, policy.rounding);
   const attended = sumBy(countedWeeks, (week) => week.attended);
   return { target, attended, met: attended >= target, countedWeeks };
 }

@@ -22,9 +22,12 @@ function resolveEditedTime(date, time, storedMoment, getUtcOffsetMinutes) {
 export function resolveVisitTimes(form, storedVisit, getUtcOffsetMinutes) {
   const resolveTimestamp = (date, time, storedMoment) =>
     formatTimestamp(resolveEditedTime(date, time, storedMoment, getUtcOffsetMinutes));
+  // A missing or guessed end says nothing about the zone: the phone may have moved since the start.
+  const hasKnownEnd = storedVisit?.endMoment && !storedVisit.needsReview;
+  const storedEndMoment = hasKnownEnd ? storedVisit.endMoment : storedVisit?.startMoment;
   const endDate = form.endsNextDay ? addDays(form.date, 1) : form.date;
   return {
     start: resolveTimestamp(form.date, form.startTime, storedVisit?.startMoment),
-    end: form.endTime && resolveTimestamp(endDate, form.endTime, storedVisit?.endMoment),
+    end: form.endTime && resolveTimestamp(endDate, form.endTime, storedEndMoment),
   };
 }

@@ -1,5 +1,5 @@
 import { ValidationError } from "../domain/ValidationError";
-import { isValidDate } from "../domain/dates";
+import { isSupportedDate } from "../domain/dates";
 import { DAY_TYPES, EMPTY_OVERRIDE, isWorkingDay } from "../domain/days";
 import { loadDays } from "./records";
 import { recalculateSnapshots } from "./snapshots";
@@ -15,9 +15,14 @@ export function writeOverrides(context, dates, changes) {
   recalculateSnapshots(context, dates);
 }
 
+function validateDates(dates) {
+  if (dates.length === 0 || !dates.every(isSupportedDate)) {
+    throw new ValidationError("date", "Choose a date.");
+  }
+}
+
 function validateChanges(context, dates, { type, forceCounted, planned }) {
   const today = context.getToday();
-  if (!dates.every(isValidDate)) throw new ValidationError("date", "Choose a date.");
   if (type && !DAY_TYPES.includes(type)) throw new ValidationError("type", "Choose a day type.");
   if (typeof forceCounted === "boolean" && dates.some((date) => date > today)) {
     throw new ValidationError(
@@ -37,6 +42,7 @@ function saveDayOverrides(context, dates, changes) {
 
 /** Sets `type`, `forceCounted` and `planned`. An absent field keeps its value; null clears it. */
 export function saveDayOverride(context, { date, type, forceCounted, planned }) {
+  validateDates([date]);
   const givenEntries = Object.entries({ type, forceCounted, planned }).filter(
     ([, value]) => value !== undefined,
   );
@@ -50,14 +56,17 @@ export function selectWorkingDates(context, dates, field) {
     dates.includes(day.date),
   );
   const workingDates = days.filter(isWorkingDay).map((day) => day.date);
-  if (workingDates.length === 0) {
-    throw new ValidationError(field, "None of these days is a working day.");
-  }
-  return workingDates;
+  if (workingDates.length > 0) return workingDates;
+  const hasPto = days.some((day) => day.type === "pto");
+  throw new ValidationError(
+    field,
+    hasPto ? "You already have these days off." : "None of these days is a working day.",
+  );
 }
 
 /** `mark` is "office", "pto", "planned" or "clear". */
 export function markDays(context, dates, mark) {
+  validateDates(dates);
   if (mark === "office") saveDayOverrides(context, dates, { forceCounted: true });
   else if (mark === "clear") saveDayOverrides(context, dates, EMPTY_OVERRIDE);
   else {

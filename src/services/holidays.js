@@ -1,6 +1,7 @@
 import { groupByKey, splitIntoRuns } from "../domain/collections";
 import { addDays, listDates } from "../domain/dates";
 import { validateDateRange, validateName } from "../domain/fieldValues";
+import { excludePublicHolidays } from "./publicHolidayStorage";
 import { recalculateSnapshots } from "./snapshots";
 import { commitChange } from "./transactions";
 
@@ -43,7 +44,7 @@ export function importHolidays(context, entries) {
 }
 
 export function removeHolidays(context, ids) {
-  const { holidays, settings } = context.repositories;
+  const { holidays } = context.repositories;
   commitChange(context, () => {
     const removedHolidays = ids.map(holidays.find).filter(Boolean);
     for (const { id } of removedHolidays) holidays.remove(id);
@@ -51,13 +52,6 @@ export function removeHolidays(context, ids) {
       context,
       removedHolidays.map(({ date }) => date),
     );
-
-    const selection = settings.get().publicHolidays;
-    if (!selection) return;
-    const publicDates = removedHolidays
-      .filter(({ source }) => source === "public")
-      .map(({ date }) => date);
-    const removedDates = [...selection.removedDates, ...publicDates];
-    settings.update({ publicHolidays: { ...selection, removedDates } });
+    excludePublicHolidays(context, removedHolidays);
   });
 }

@@ -27,6 +27,20 @@ export function addPublicHolidays(context, selection, startDate) {
   settings.update({ publicHolidays: { ...selection, endDate } });
 }
 
+/** Keeps those of `removedHolidays` that are in the table from being copied again. */
+export function excludePublicHolidays({ repositories: { settings } }, removedHolidays) {
+  const selection = settings.get().publicHolidays;
+  if (!selection) return;
+  // The source is not enough: a public holiday that was also typed or imported has lost it.
+  const isPublic = ({ date, name }) =>
+    listPublicHolidays(loadHolidayTable(), { ...selection, startDate: date, endDate: date }).some(
+      (holiday) => holiday.name === name,
+    );
+  const dates = removedHolidays.filter(isPublic).map(({ date }) => date);
+  const removedDates = [...selection.removedDates, ...dates];
+  settings.update({ publicHolidays: { ...selection, removedDates } });
+}
+
 /** Adds the years that have come into range since the holidays were last copied. */
 export function extendPublicHolidays(context) {
   const selection = context.repositories.settings.get().publicHolidays;

@@ -25,15 +25,13 @@ function loadRecords({ repositories }, startDate, endDate) {
   const months = listMonths(getMonth(startDate), getMonth(endDate));
   return {
     dates: listDates(startDate, endDate),
-    policiesByMonth: new Map(
-      months.map((month) => [month, repositories.policies.findForMonth(month)]),
-    ),
+    policiesByMonth: repositories.policies.findForMonths(months),
     holidays: repositories.holidays.listBetween(startDate, endDate),
     overrides: repositories.overrides.listBetween(startDate, endDate),
     visits: repositories.visits.listTimesStartingBetween(
       ...getVisitStartBounds(startDate, endDate),
     ),
-    trackingStartDate: repositories.settings.get().trackingStartDate,
+    trackingStartDate: repositories.settings.getTrackingStartDate(),
   };
 }
 
@@ -53,13 +51,19 @@ export function loadMonthSummary(context, month) {
   return loadMonthSummaries(context, month, month)[0];
 }
 
-/** Returns the date tracking began, or an earlier one that the user filled in. */
-export function findFirstTrackedDate({ repositories }) {
-  const firstVisit = repositories.visits.findFirst();
-  const dates = [
-    repositories.settings.get().trackingStartDate,
-    repositories.overrides.findFirstCorrectedDate(),
-    firstVisit && getLocalDate(firstVisit.startMoment),
-  ];
+function findEarliestDate({ visits, settings }, overrideDate) {
+  const firstVisit = visits.findFirst();
+  const firstVisitDate = firstVisit && getLocalDate(firstVisit.startMoment);
+  const dates = [settings.getTrackingStartDate(), overrideDate, firstVisitDate];
   return dates.filter(Boolean).sort()[0] ?? null;
+}
+
+/** Returns the date tracking began, or an earlier one that the user corrected. */
+export function findFirstTrackedDate({ repositories }) {
+  return findEarliestDate(repositories, repositories.overrides.findFirstCorrectedDate());
+}
+
+/** Returns the date tracking began, or an earlier one with a visit or counted by hand. */
+export function findFirstAttendanceDate({ repositories }) {
+  return findEarliestDate(repositories, repositories.overrides.findFirstCountedDate());
 }

@@ -35,7 +35,7 @@ export function recalculateSnapshots(context, dates) {
 /** Adds the snapshots that are missing at either end, and removes those outside the range. */
 export function completeSnapshots(context) {
   const { snapshots, settings } = context.repositories;
-  if (!settings.get().onboarded) return;
+  if (settings.getTrackingStartDate() === null) return;
   const firstMonth = getMonth(findFirstTrackedDate(context));
   const lastMonth = addMonths(context.getCurrentMonth(), -1);
 

@@ -20,12 +20,16 @@ export function createCalendarLinkRepository(database) {
       );
     },
 
-    /** Keeps pending only linked visits that changed or are in a calendar other than `calendarId`. */
-    resetPending(calendarId) {
+    markOtherCalendarsPending(calendarId) {
       database.runSync(
-        `UPDATE Visit SET calendarPending =
-           calendarEventId IS NOT NULL AND (calendarPending = 1 OR calendarId <> ?)`,
+        "UPDATE Visit SET calendarPending = 1 WHERE calendarEventId IS NOT NULL AND calendarId <> ?",
         [calendarId],
+      );
+    },
+
+    clearUnlinkedPending() {
+      database.runSync(
+        "UPDATE Visit SET calendarPending = 0 WHERE calendarPending = 1 AND calendarEventId IS NULL",
       );
     },
   };

@@ -20,13 +20,21 @@ export function createVisit(fields) {
   };
 }
 
+export function isOpenVisit(visit) {
+  return visit.endMoment === null && !visit.deleted;
+}
+
 export function findOpenVisit(visits) {
-  return visits.find((visit) => visit.endMoment === null && !visit.deleted);
+  return visits.find(isOpenVisit);
+}
+
+export function isOnLaterDate(moment, earlierMoment) {
+  return getLocalDate(moment) > getLocalDate(earlierMoment);
 }
 
 /** An end at exactly midnight belongs to the date before it. */
 export function crossesMidnight(startMoment, endMoment) {
-  return getLocalDate(addMilliseconds(endMoment, -1)) > getLocalDate(startMoment);
+  return isOnLaterDate(addMilliseconds(endMoment, -1), startMoment);
 }
 
 /** Splits a closed visit at midnight into `{ date, startMs, endMs }` intervals. */
@@ -83,6 +91,7 @@ export function findOverlappingVisit(visit, otherVisits) {
   return otherVisits.find(
     (other) =>
       other.id !== visit.id &&
+      !other.deleted &&
       other.officeId === visit.officeId &&
       toMinute(other.startMoment) < toMinute(visit.endMoment) &&
       toMinute(visit.startMoment) < toMinute(other.endMoment),

@@ -7,18 +7,26 @@ import { addMilliseconds, getLocalDate, resolveLocalTime } from "./moments";
 import { summarizeMonths } from "./monthSummary";
 import { MAX_OPEN_VISIT_MS, findOpenVisit } from "./visits";
 
+function toMoment(epochMs, getUtcOffsetMinutes) {
+  return { epochMs, utcOffsetMinutes: getUtcOffsetMinutes(epochMs) };
+}
+
 function findOpenVisitAt(records, moment) {
   return findOpenVisit(applyTimeLimits({ visits: records.visits, presence: [] }, moment).visits);
+}
+
+function buildDayAt(records, date, moment) {
+  return buildDays({ ...records, dates: [date] }, moment)[0];
 }
 
 /** Returns when the open visit will make the date of `moment` count, or null if it will not. */
 export function findCountingMoment(records, moment) {
   if (!findOpenVisitAt(records, moment)) return null;
   const date = getLocalDate(moment);
-  const [day] = buildDays({ ...records, dates: [date] }, moment);
-  if (day.isAttended || day.forceCounted === false) return null;
+  const day = buildDayAt(records, date, moment);
+  if (day.isAttended) return null;
   const countingMoment = addMilliseconds(moment, day.minMinutes * MINUTE_MS - day.durationMs);
-  return getLocalDate(countingMoment) === date ? countingMoment : null;
+  return buildDayAt(records, date, countingMoment).isAttended ? countingMoment : null;
 }
 
 /** Returns the times at which an open visit is treated as flagged, and at which it is closed. */
@@ -33,20 +41,19 @@ function listLimitTimes(records) {
 }
 
 function listChangeTimes(records, now, getUtcOffsetMinutes) {
-  const getMidnight = (date) => resolveLocalTime(date, "00:00", getUtcOffsetMinutes);
-  const midnight = getMidnight(addDays(getLocalDate(now), 1));
-  const moments = [
-    findCountingMoment(records, now),
-    midnight,
-    findCountingMoment(records, midnight),
-    ...[...records.policiesByMonth.keys()].map((month) => getMidnight(getMonthStart(month))),
-  ];
-  const times = [
-    ...moments.filter(Boolean).map(({ epochMs }) => epochMs),
-    ...listLimitTimes(records),
-  ];
-  const futureTimes = [...new Set(times)].filter((epochMs) => epochMs > now.epochMs);
-  return [now.epochMs, ...futureTimes.sort((first, second) => first - second)];
+  const monthStarts = [...records.policiesByMonth.keys()].map(getMonthStart);
+  const midnightTimes = [addDays(getLocalDate(now), 1), ...monthStarts].map(
+    (date) => resolveLocalTime(date, "00:00", getUtcOffsetMinutes).epochMs,
+  );
+  const boundaryTimes = [now.epochMs, ...midnightTimes, ...listLimitTimes(records)].filter(
+    (epochMs) => epochMs >= now.epochMs,
+  );
+  // Each boundary can change the minutes that the open visit gives its day.
+  const countingTimes = boundaryTimes
+    .map((epochMs) => findCountingMoment(records, toMoment(epochMs, getUtcOffsetMinutes)))
+    .filter(Boolean)
+    .map(({ epochMs }) => epochMs);
+  return [...new Set([...boundaryTimes, ...countingTimes])].sort((first, second) => first - second);
 }
 
 /**
@@ -55,7 +62,7 @@ function listChangeTimes(records, now, getUtcOffsetMinutes) {
  */
 export function buildWidgetTimeline(records, now, getUtcOffsetMinutes) {
   return listChangeTimes(records, now, getUtcOffsetMinutes).map((epochMs) => {
-    const moment = { epochMs, utcOffsetMinutes: getUtcOffsetMinutes(epochMs) };
+    const moment = toMoment(epochMs, getUtcOffsetMinutes);
     const month = getMonth(getLocalDate(moment));
     const dates = records.dates.filter((date) => date.startsWith(month));
     const [summary] = summarizeMonths({ ...records, dates }, moment);

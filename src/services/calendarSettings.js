@@ -12,12 +12,15 @@ export async function listCalendars({ device: { calendar } }) {
   return permission === "granted" ? calendar.listWritableCalendars() : null;
 }
 
-function markCurrentMonthPending(context) {
-  const { visits, calendarLinks } = context.repositories;
+function markVisitsPending(context, calendarId) {
+  const { visits, calendarLinks, settings } = context.repositories;
+  // Visits from before this month that were made while sync was off get no event.
+  if (!settings.get().calendarSyncOn) calendarLinks.clearUnlinkedPending();
+  calendarLinks.markOtherCalendarsPending(calendarId);
+
   const monthStart = getMonthStart(context.getCurrentMonth());
-  for (const visit of visits.listStartingBetween(
-    ...getVisitStartBounds(monthStart, context.getToday()),
-  )) {
+  const startBounds = getVisitStartBounds(monthStart, context.getToday());
+  for (const visit of visits.listStartingBetween(...startBounds)) {
     if (getLocalDate(visit.endMoment ?? context.getNow()) < monthStart) continue;
     calendarLinks.update(visit.id, { calendarPending: true });
   }
@@ -35,8 +38,7 @@ export async function enableCalendarSync(context, calendarId) {
   await context.syncQueue.enqueue(async () => {
     await linkExistingEvents(context, calendars);
     commitChange(context, () => {
-      context.repositories.calendarLinks.resetPending(calendarId);
-      markCurrentMonthPending(context);
+      markVisitsPending(context, calendarId);
       context.repositories.settings.update({
         calendarSyncOn: true,
         calendarId,

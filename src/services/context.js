@@ -1,6 +1,7 @@
 import { openRepositories } from "../database";
 import { getMonth } from "../domain/dates";
 import { getLocalDate } from "../domain/moments";
+import { CALENDAR_TIMEOUT_MS, DEFAULT_TIMEOUT_MS, addTimeouts } from "./deviceTimeouts";
 import { createTaskQueue } from "./taskQueue";
 
 /** Returns what every service function takes as its first argument. */
@@ -12,7 +13,16 @@ export function createContext({ database, device }) {
   const getToday = () => getLocalDate(getNow());
 
   return {
-    device,
+    device: {
+      locale: device.locale,
+      location: device.location,
+      geofencing: device.geofencing,
+      files: device.files,
+      preferences: device.preferences,
+      notifications: addTimeouts(device.notifications, DEFAULT_TIMEOUT_MS),
+      widgets: addTimeouts(device.widgets, DEFAULT_TIMEOUT_MS),
+      calendar: addTimeouts(device.calendar, CALENDAR_TIMEOUT_MS),
+    },
     repositories: openRepositories(database),
 
     getUtcOffsetMinutes,

@@ -1,23 +1,30 @@
 import { applyGeofenceEvent } from "../domain/geofence/applyGeofenceEvent";
 import { parseGeofenceEvent } from "../domain/geofence/events";
 import { areOfficesOverlapping } from "../domain/offices";
+import { POSITION_TIMEOUT_MS, rejectAfterTimeout } from "./deviceTimeouts";
+import { runIsolated } from "./taskQueue";
 import { commitChange } from "./transactions";
 import { updateDetectionState } from "./visitStorage";
 
-function needsPosition({ type, office }, offices) {
-  return (
-    type === "enter" &&
-    offices.some((other) => other.id !== office.id && areOfficesOverlapping(office, other))
-  );
+/** Returns a recent position if `event` is an enter where offices overlap, otherwise null. */
+async function findPosition({ device, repositories }, { type, office }) {
+  const hasOverlap = repositories.offices
+    .listActive()
+    .some((other) => other.id !== office.id && areOfficesOverlapping(office, other));
+  if (type !== "enter" || !hasOverlap) return null;
+  const positionRequest = device.location.getRecentPosition();
+  return rejectAfterTimeout(positionRequest, POSITION_TIMEOUT_MS).catch(() => null);
 }
 
-function storeEvent(context, event, offices, position) {
-  const { presence, settings } = context.repositories;
-  const wasPresent = presence.listAll().some(({ officeId }) => officeId === event.office.id);
+function storeEvent(context, event, position) {
+  const { offices, settings } = context.repositories;
+  const activeOffices = offices.listActive();
+  // The office may have been deleted while the position was read.
+  if (!activeOffices.some(({ id }) => id === event.office.id)) return;
   const hasChanged = updateDetectionState(context, event.moment, (state) =>
-    applyGeofenceEvent(state, event, offices, position),
+    applyGeofenceEvent(state, event, activeOffices, position),
   );
-  if (hasChanged && event.type === "enter" && !wasPresent) {
+  if (hasChanged && event.type === "enter") {
     settings.update({ lastDetectedMs: event.moment.epochMs });
   }
 }
@@ -35,13 +42,11 @@ async function processEvent(context, rawEvent) {
   const offices = context.repositories.offices.listActive();
   const event = parseGeofenceEvent(rawEvent, offices, context.getUtcOffsetMinutes);
   if (!event) return;
-  const position = needsPosition(event, offices)
-    ? await context.device.location.getRecentPosition().catch(() => null)
-    : null;
+  const position = await findPosition(context, event);
   try {
-    commitChange(context, () => storeEvent(context, event, offices, position), event.moment);
+    commitChange(context, () => storeEvent(context, event, position), event.moment);
   } catch (error) {
-    await Promise.allSettled([reportLostEvent(context, event)]);
+    await runIsolated("Storage failure notification", () => reportLostEvent(context, event));
     throw error;
   }
 }

@@ -23,8 +23,8 @@ export function commitChange(context, write, moment = context.getNow()) {
     completeSnapshots(context);
     return writeResult;
   });
-  context.notifyListeners();
   scheduleSync(context);
+  context.notifyListeners();
   return result;
 }
 

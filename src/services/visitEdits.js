@@ -1,9 +1,15 @@
 import { ValidationError } from "../domain/ValidationError";
 import { DAY_MS } from "../domain/dates";
-import { closeOpenVisit, renewPresence } from "../domain/geofence/closing";
-import { mergeShortStay } from "../domain/geofence/switching";
+import { applyTimeLimits, closeOpenVisit, renewPresence } from "../domain/geofence/closing";
+import { endStay } from "../domain/geofence/switching";
 import { parseTimestamp } from "../domain/moments";
-import { createVisit, findOverlappingVisit, validateVisitTimes } from "../domain/visits";
+import {
+  createVisit,
+  findOverlappingVisit,
+  isOnLaterDate,
+  isOpenVisit,
+  validateVisitTimes,
+} from "../domain/visits";
 import { formatVisitTimes } from "../utils/formatTime";
 import { commitChange } from "./transactions";
 import { describeVisit } from "./visitQueries";
@@ -37,11 +43,12 @@ function buildEditedVisit(context, { id, officeId, start, end }) {
   if (id && (!stored || stored.deleted)) {
     throw new ValidationError("form", "This visit has been deleted.");
   }
-  if (officeId !== stored?.officeId && !offices.find(officeId)?.active) {
+  const keepsOffice = stored !== null && officeId === stored.officeId;
+  if (!keepsOffice && !(officeId && offices.find(officeId)?.active)) {
     throw new ValidationError("officeId", "Choose an office.");
   }
   const staysOpen = !end && stored?.endMoment === null;
-  if (staysOpen && officeId !== stored.officeId) {
+  if (staysOpen && !keepsOffice) {
     throw new ValidationError("officeId", "End this visit before moving it to another office.");
   }
   const startMoment = parseVisitTime(context, "start", start, stored?.startMoment);
@@ -49,6 +56,10 @@ function buildEditedVisit(context, { id, officeId, start, end }) {
   const hasSameTimes =
     startMoment.epochMs === stored?.startMoment.epochMs &&
     endMoment?.epochMs === stored.endMoment?.epochMs;
+  const keepsRepeatedEnter =
+    staysOpen &&
+    stored.repeatedEnterMoment &&
+    isOnLaterDate(stored.repeatedEnterMoment, startMoment);
   return {
     ...(stored ?? createVisit({ arrivalNotified: true })),
     officeId,
@@ -56,49 +67,57 @@ function buildEditedVisit(context, { id, officeId, start, end }) {
     endMoment,
     endReason: staysOpen ? null : "user",
     needsReview: false,
+    repeatedEnterMoment: keepsRepeatedEnter ? stored.repeatedEnterMoment : null,
     source: hasSameTimes ? stored.source : "manual",
   };
 }
 
-/** Keeps a repeated enter from reopening, today, a visit that the user ended or deleted. */
-function holdPresence(context) {
-  const { presence } = context.repositories;
-  presence.replaceAll(renewPresence(presence.listAll(), context.getNow()));
+/** Until the date of `moment` ends, a repeated enter does not undo the user's change. */
+function holdPresence({ repositories: { presence } }, moment) {
+  presence.replaceAll(renewPresence(presence.listAll(), moment));
 }
 
 /** Adds a visit, or edits the one with `input.id`. Only the open visit may omit `input.end`. */
 export function saveVisit(context, input) {
+  const { visits } = context.repositories;
   const id = commitChange(context, () => {
     const visit = buildEditedVisit(context, input);
     validateVisitTimes(visit, context.getNow());
     validateNoOverlap(context, visit);
-    holdPresence(context);
+    const endsOpenVisit = visit.endMoment && visit.id === visits.findOpen()?.id;
+    if (endsOpenVisit) holdPresence(context, visit.endMoment);
     return writeVisit(context, visit);
   });
-  return describeVisit(context, context.repositories.visits.find(id));
+  return describeVisit(context, visits.find(id));
 }
 
+/** An unknown or already deleted visit is ignored. */
 export function deleteVisit(context, visitId) {
   commitChange(context, () => {
-    holdPresence(context);
-    writeVisit(context, { ...context.repositories.visits.find(visitId), deleted: true });
+    const visit = context.repositories.visits.find(visitId);
+    if (!visit || visit.deleted) return;
+    if (isOpenVisit(visit)) holdPresence(context, context.getNow());
+    writeVisit(context, { ...visit, deleted: true });
   });
+}
+
+/** Returns what `visit` is now, given that no event reached it while it was deleted. */
+function listRestoredVisits(context, visit) {
+  const { visits, presence } = context.repositories;
+  const now = context.getNow();
+  const state = applyTimeLimits({ visits: [{ ...visit, deleted: false }], presence: [] }, now);
+  const isPresent = presence.listAll().some(({ officeId }) => officeId === visit.officeId);
+  if (isPresent && !visits.findOpen()) return state.visits;
+  // As with an initial-state exit, the phone is known to have left, but not when.
+  return closeOpenVisit(state, now, "initial_state").visits;
 }
 
 /** Undoes deleteVisit. A visit that was open stays open only if the phone is still there. */
 export function restoreVisit(context, visitId) {
-  const { visits, presence } = context.repositories;
   commitChange(context, () => {
-    let restoredVisits = [{ ...visits.find(visitId), deleted: false }];
-    const isPresent = presence
-      .listAll()
-      .some(({ officeId }) => officeId === restoredVisits[0].officeId);
-    if (!isPresent || visits.findOpen()) {
-      // The exit went unrecorded while the visit was deleted, so its end needs review.
-      const state = { visits: restoredVisits, presence: [] };
-      restoredVisits = closeOpenVisit(state, context.getNow(), "initial_state").visits;
-    }
-    for (const visit of restoredVisits) {
+    const deletedVisit = context.repositories.visits.find(visitId);
+    if (!deletedVisit?.deleted) return;
+    for (const visit of listRestoredVisits(context, deletedVisit)) {
       validateNoOverlap(context, visit);
       writeVisit(context, visit);
     }
@@ -108,8 +127,6 @@ export function restoreVisit(context, visitId) {
 export function endOpenVisit(context) {
   const now = context.getNow();
   commitChange(context, () =>
-    updateDetectionState(context, now, (state) =>
-      closeOpenVisit(mergeShortStay(state, now), now, "user"),
-    ),
+    updateDetectionState(context, now, (state) => endStay(state, now, "user")),
   );
 }

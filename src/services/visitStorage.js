@@ -2,6 +2,7 @@
 
 import { DAY_MS } from "../domain/dates";
 import { getLocalDate } from "../domain/moments";
+import { isOpenVisit } from "../domain/visits";
 import { recalculateSnapshots } from "./snapshots";
 
 function listVisitDates(visit) {
@@ -16,9 +17,7 @@ export function writeVisit(context, visit) {
   if (previousVisit) visits.update(visit);
   else id = visits.insert(visit, { createdMs: context.getNow().epochMs, calendarPending: true });
 
-  // An open visit may have had minutes on any date up to today.
-  const dates = [...listVisitDates(visit), ...listVisitDates(previousVisit), context.getToday()];
-  recalculateSnapshots(context, dates);
+  recalculateSnapshots(context, [...listVisitDates(visit), ...listVisitDates(previousVisit)]);
   return id;
 }
 
@@ -40,9 +39,8 @@ export function updateDetectionState(context, moment, transform) {
 
   const changedVisits = nextState.visits.filter((visit) => !state.visits.includes(visit));
   // The SingleOpenVisit index requires the old open visit to close before another opens.
-  const isOpen = (visit) => visit.endMoment === null && !visit.deleted;
-  changedVisits.sort((first, second) => isOpen(first) - isOpen(second));
-  for (const visit of changedVisits) writeVisit(context, visit);
+  for (const visit of changedVisits) if (!isOpenVisit(visit)) writeVisit(context, visit);
+  for (const visit of changedVisits) if (isOpenVisit(visit)) writeVisit(context, visit);
 
   const hasPresenceChanged = JSON.stringify(nextState.presence) !== JSON.stringify(state.presence);
   if (hasPresenceChanged) presence.replaceAll(nextState.presence);

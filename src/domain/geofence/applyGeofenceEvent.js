@@ -1,11 +1,9 @@
-import { MINUTE_MS } from "../dates";
 import { getLocalDate } from "../moments";
 import { areOfficesOverlapping, findNearestOffice } from "../offices";
-import { createVisit, findOpenVisit } from "../visits";
-import { applyTimeLimits, closeOpenVisit, reopenVisit, replaceVisit } from "./closing";
-import { canReopenVisit, mergeShortStay, switchOffice } from "./switching";
-
-export const EXIT_DEBOUNCE_MS = 5 * MINUTE_MS;
+import { createVisit, findOpenVisit, isOnLaterDate } from "../visits";
+import { applyTimeLimits, replaceVisit, splitAtRepeatedEnter } from "./closing";
+import { EXIT_DEBOUNCE_MS, findDebouncedVisit, reopenVisit } from "./reopening";
+import { endStay, switchOffice } from "./switching";
 
 /** An event from before a recorded arrival or departure was delivered out of order. */
 function isStale(state, { office, moment }) {
@@ -16,64 +14,60 @@ function isStale(state, { office, moment }) {
 }
 
 /** An enter on a later date than the open visit's start may be an arrival after a lost exit. */
-function recordRepeatedEnter(state, presenceEntry, moment) {
-  const openVisit = findOpenVisit(state.visits);
+function recordRepeatedEnter(state, moment) {
+  const visit = findOpenVisit(state.visits);
+  if (!visit || visit.repeatedEnterMoment || !isOnLaterDate(moment, visit.startMoment)) {
+    return state;
+  }
+  return replaceVisit(state, visit, { ...visit, repeatedEnterMoment: moment });
+}
+
+function applyRepeatedEnter(state, presenceEntry, moment) {
   const isDuplicate = moment.epochMs - presenceEntry.enteredMs <= EXIT_DEBOUNCE_MS;
-  if (!openVisit || openVisit.repeatedEnterMoment || isDuplicate) return state;
-  if (getLocalDate(moment) <= getLocalDate(openVisit.startMoment)) return state;
-  return replaceVisit(state, openVisit, { ...openVisit, repeatedEnterMoment: moment });
+  if (isDuplicate) return state;
+  return splitAtRepeatedEnter(recordRepeatedEnter(state, moment), moment, "arrival");
 }
 
-/** Returns the visit that an exit closed within EXIT_DEBOUNCE_MS of `moment`, if any. */
-function findDebouncedVisit(visits, moment) {
-  const lastEndMs = Math.max(...visits.map((visit) => visit.endMoment.epochMs));
-  if (moment.epochMs - lastEndMs > EXIT_DEBOUNCE_MS) return undefined;
-  const lastVisit = visits.findLast((visit) => visit.endMoment.epochMs === lastEndMs);
-  const wasClosedByExit = ["exit", "initial_state"].includes(lastVisit.endReason);
-  return wasClosedByExit && canReopenVisit(lastVisit, moment) ? lastVisit : undefined;
+/** The enter is recorded twice because switchOffice may close a visit or reopen an earlier one. */
+function continueOpenVisit(state, officeId, moment) {
+  const switchedState = switchOffice(recordRepeatedEnter(state, moment), officeId, moment);
+  return recordRepeatedEnter(switchedState, moment);
 }
 
-function applyEnter(state, { office, moment }, offices, position) {
-  const presenceEntry = state.presence.find(({ officeId }) => officeId === office.id);
-  if (presenceEntry) return recordRepeatedEnter(state, presenceEntry, moment);
-
+function applyFirstEnter(previousState, { office, moment }, offices, position) {
   const overlappingIds = offices
     .filter((other) => areOfficesOverlapping(office, other))
     .map(({ id }) => id);
-  const isOverlapping = ({ officeId }) => overlappingIds.includes(officeId);
   const presence = [
-    ...state.presence.filter(isOverlapping),
+    ...previousState.presence.filter(({ officeId }) => overlappingIds.includes(officeId)),
     { officeId: office.id, enteredMs: moment.epochMs, date: getLocalDate(moment) },
   ];
-  const presentOffices = offices.filter(({ id }) => presence.some((e) => e.officeId === id));
+  const state = { ...previousState, presence };
+  const presentOffices = offices.filter(({ id }) =>
+    presence.some(({ officeId }) => officeId === id),
+  );
   const officeId = position ? findNearestOffice(presentOffices, position).id : office.id;
-  const enteredState = { ...state, presence };
 
-  const openVisit = findOpenVisit(state.visits);
-  if (openVisit && (isOverlapping(openVisit) || presence.length > 1)) {
-    return switchOffice(enteredState, officeId, moment);
+  const isInsideOtherOffice = presence.length > 1;
+  if (isInsideOtherOffice && findOpenVisit(state.visits)) {
+    return continueOpenVisit(state, officeId, moment);
   }
-  const debouncedVisit =
-    !openVisit && findDebouncedVisit(state.visits.filter(isOverlapping), moment);
+  const closedState = endStay(state, moment, "arrival");
+  const debouncedVisit = findDebouncedVisit(closedState, overlappingIds, moment);
   if (debouncedVisit) {
-    const reopenedState = replaceVisit(enteredState, debouncedVisit, reopenVisit(debouncedVisit));
-    return switchOffice(reopenedState, officeId, moment);
+    return continueOpenVisit(reopenVisit(closedState, debouncedVisit), officeId, moment);
   }
-  const closedState = closeOpenVisit(mergeShortStay(enteredState, moment), moment, "arrival");
   const visit = createVisit({ officeId, startMoment: moment });
   return { ...closedState, visits: [...closedState.visits, visit] };
 }
 
 /** Ends presence in `officeId`; its open visit closes, or continues in an overlapping office. */
-export function leaveOffice(state, officeId, moment, endReason) {
-  const presence = state.presence.filter((entry) => entry.officeId !== officeId);
-  const exitedState = { ...state, presence };
-  if (findOpenVisit(state.visits)?.officeId !== officeId) return exitedState;
-  if (presence.length === 0) {
-    return closeOpenVisit(mergeShortStay(exitedState, moment), moment, endReason);
-  }
-  const switchReason = endReason === "exit" ? "switch" : endReason;
-  return switchOffice(exitedState, presence.at(-1).officeId, moment, switchReason);
+export function leaveOffice(previousState, officeId, moment, endReason) {
+  const presence = previousState.presence.filter((entry) => entry.officeId !== officeId);
+  const state = { ...previousState, presence };
+  if (findOpenVisit(state.visits)?.officeId !== officeId) return state;
+  if (presence.length === 0) return endStay(state, moment, endReason);
+  return switchOffice(state, presence.at(-1).officeId, moment);
 }
 
 /**
@@ -81,9 +75,13 @@ export function leaveOffice(state, officeId, moment, endReason) {
  * offices; `position` is a recent `{ lat, lng }` or null.
  */
 export function applyGeofenceEvent(previousState, event, offices, position) {
-  const state = applyTimeLimits(previousState, event.moment);
+  const { type, office, moment, isInitialState } = event;
+  const state = applyTimeLimits(previousState, moment);
   if (isStale(state, event)) return state;
-  if (event.type === "enter") return applyEnter(state, event, offices, position);
-  const endReason = event.isInitialState ? "initial_state" : "exit";
-  return leaveOffice(state, event.office.id, event.moment, endReason);
+  if (type === "exit") {
+    return leaveOffice(state, office.id, moment, isInitialState ? "initial_state" : "exit");
+  }
+  const presenceEntry = state.presence.find(({ officeId }) => officeId === office.id);
+  if (presenceEntry) return applyRepeatedEnter(state, presenceEntry, moment);
+  return applyFirstEnter(state, event, offices, position);
 }

@@ -16,10 +16,6 @@ export function replaceVisit(state, visit, ...replacements) {
   };
 }
 
-export function reopenVisit(visit) {
-  return { ...visit, endMoment: null, endReason: null, needsReview: false };
-}
-
 /** Keeps every presence entry until the end of the date of `moment`. */
 export function renewPresence(presence, moment) {
   return presence.map((entry) => ({ ...entry, date: getLocalDate(moment) }));
@@ -31,38 +27,37 @@ function wasEndProbablyMissed({ startMoment }, endMoment, endReason) {
   return durationMs > MAX_UNREVIEWED_OVERNIGHT_MS && crossesMidnight(startMoment, endMoment);
 }
 
-/** Returns the flagged visit before the repeated enter and the open visit after it. */
-function splitAtRepeatedEnter(visit) {
-  const { officeId, repeatedEnterMoment } = visit;
-  return [
-    {
-      ...visit,
-      endMoment: repeatedEnterMoment,
-      endReason: "arrival",
-      needsReview: true,
-      repeatedEnterMoment: null,
-    },
-    createVisit({ officeId, startMoment: repeatedEnterMoment }),
-  ];
-}
-
-function closeVisit(visit, moment, endReason) {
-  // The clock may have been set back since the visit started.
-  const endMoment = moment.epochMs < visit.startMoment.epochMs ? visit.startMoment : moment;
-  const needsReview = wasEndProbablyMissed(visit, endMoment, endReason);
-  if (needsReview && visit.repeatedEnterMoment) {
-    const [flaggedVisit, laterVisit] = splitAtRepeatedEnter(visit);
-    return [flaggedVisit, ...closeVisit(laterVisit, endMoment, endReason)];
-  }
-  return [{ ...visit, endMoment, endReason, needsReview }];
+/**
+ * If ending at `moment` for `endReason` would flag the open visit, its repeated enter was an
+ * arrival after a lost exit: the visit ends there, flagged, and a new one opens.
+ */
+export function splitAtRepeatedEnter(state, moment, endReason) {
+  const visit = findOpenVisit(state.visits);
+  if (!visit?.repeatedEnterMoment || !wasEndProbablyMissed(visit, moment, endReason)) return state;
+  const flaggedVisit = {
+    ...visit,
+    endMoment: visit.repeatedEnterMoment,
+    endReason: "arrival",
+    needsReview: true,
+    repeatedEnterMoment: null,
+  };
+  const laterVisit = createVisit({
+    officeId: visit.officeId,
+    startMoment: visit.repeatedEnterMoment,
+  });
+  return replaceVisit(state, visit, flaggedVisit, laterVisit);
 }
 
 /** `endReason` is "exit", "initial_state", "switch", "arrival", "limit" or "user". */
-export function closeOpenVisit(state, moment, endReason) {
-  const openVisit = findOpenVisit(state.visits);
-  if (!openVisit) return state;
+export function closeOpenVisit(previousState, moment, endReason) {
+  const state = splitAtRepeatedEnter(previousState, moment, endReason);
+  const visit = findOpenVisit(state.visits);
+  if (!visit) return state;
+  // The clock may have been set back since the visit started.
+  const endMoment = moment.epochMs < visit.startMoment.epochMs ? visit.startMoment : moment;
+  const needsReview = wasEndProbablyMissed(visit, endMoment, endReason);
   return {
-    ...replaceVisit(state, openVisit, ...closeVisit(openVisit, moment, endReason)),
+    ...replaceVisit(state, visit, { ...visit, endMoment, endReason, needsReview }),
     presence: renewPresence(state.presence, moment),
   };
 }
@@ -77,7 +72,7 @@ export function applyTimeLimits(state, now) {
   const limitMoment = addMilliseconds(openVisit.startMoment, MAX_OPEN_VISIT_MS);
   if (now.epochMs <= limitMoment.epochMs) return state;
   if (openVisit.repeatedEnterMoment) {
-    return applyTimeLimits(replaceVisit(state, openVisit, ...splitAtRepeatedEnter(openVisit)), now);
+    return applyTimeLimits(splitAtRepeatedEnter(state, limitMoment, "limit"), now);
   }
   return { ...closeOpenVisit(state, limitMoment, "limit"), presence: [] };
 }

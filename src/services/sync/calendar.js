@@ -26,20 +26,34 @@ async function removeEvent(context, visit, calendarId) {
   context.repositories.calendarLinks.update(visit.id, { calendarEventId: null, calendarId: null });
 }
 
-async function writeEvent(context, visit, calendarId) {
-  const { calendar } = context.device;
-  const { calendarLinks } = context.repositories;
-  const details = buildEventDetails(context, visit);
-  if (visit.calendarEventId && (await calendar.updateEvent(visit.calendarEventId, details))) return;
-
-  let calendarEventId = await findEventIdByMarker(context, calendarId, visit);
-  if (!calendarEventId || !(await calendar.updateEvent(calendarEventId, details))) {
-    const calendarMissingCount = visit.calendarMissingCount + (visit.calendarEventId ? 1 : 0);
-    calendarLinks.update(visit.id, { calendarEventId: null, calendarMissingCount });
-    if (calendarMissingCount > MAX_RECREATION_COUNT) return;
-    calendarEventId = await calendar.createEvent(calendarId, details);
+/** Updates the visit's event, found by its stored id or by its marker. Returns its id, or null. */
+async function updateExistingEvent(context, visit, calendarId) {
+  const updateEvent = (eventId) =>
+    context.device.calendar.updateEvent(eventId, buildEventDetails(context, visit));
+  if (visit.calendarEventId && (await updateEvent(visit.calendarEventId))) {
+    return visit.calendarEventId;
   }
-  calendarLinks.update(visit.id, { calendarEventId, calendarId });
+  const eventId = await findEventIdByMarker(context, calendarId, visit);
+  return eventId && (await updateEvent(eventId)) ? eventId : null;
+}
+
+/** Returns the new event's id, or null if the user deleted the re-created event too. */
+async function createEvent(context, visit, calendarId) {
+  const calendarMissingCount = visit.calendarMissingCount + (visit.calendarEventId ? 1 : 0);
+  // Stored first, so that a retry does not count the same deletion again.
+  context.repositories.calendarLinks.update(visit.id, {
+    calendarEventId: null,
+    calendarMissingCount,
+  });
+  if (calendarMissingCount > MAX_RECREATION_COUNT) return null;
+  return context.device.calendar.createEvent(calendarId, buildEventDetails(context, visit));
+}
+
+async function writeEvent(context, visit, calendarId) {
+  const calendarEventId =
+    (await updateExistingEvent(context, visit, calendarId)) ??
+    (await createEvent(context, visit, calendarId));
+  context.repositories.calendarLinks.update(visit.id, { calendarEventId, calendarId });
 }
 
 async function syncVisit(context, visitId, calendarId) {

@@ -38,7 +38,9 @@ export async function linkExistingEvents(context, calendars) {
   const firstMs = (visits.findFirst()?.startMoment.epochMs ?? nowMs) - SEARCH_MARGIN_MS;
   if (calendarIds.length === 0) return;
 
-  for (let startMs = firstMs; startMs < nowMs + SEARCH_MARGIN_MS; startMs += MAX_SEARCH_RANGE_MS) {
+  // The ranges overlap because Android omits an event that crosses the end of a range.
+  const stepMs = MAX_SEARCH_RANGE_MS - SEARCH_MARGIN_MS;
+  for (let startMs = firstMs; startMs <= nowMs; startMs += stepMs) {
     const endMs = startMs + MAX_SEARCH_RANGE_MS;
     const events = await context.device.calendar.listEvents({ calendarIds, startMs, endMs });
     runTransaction(() => {

@@ -1,5 +1,5 @@
 import { DAY_MS, addMonths } from "../../domain/dates";
-import { EXIT_DEBOUNCE_MS } from "../../domain/geofence/applyGeofenceEvent";
+import { EXIT_DEBOUNCE_MS } from "../../domain/geofence/reopening";
 import { getElapsedMinutes, resolveLocalTime } from "../../domain/moments";
 import { summarizeMonths } from "../../domain/monthSummary";
 import { findReminderDate } from "../../domain/planning";
@@ -54,9 +54,22 @@ function isDeliveredReminder({ id, timeMs, body }, nowMs) {
   return id.startsWith("reminder-") && body !== null && ageMs >= 0 && ageMs < REMINDER_RETENTION_MS;
 }
 
+async function cancelNotification({ device, repositories }, id) {
+  await device.notifications.cancel(id);
+  repositories.scheduledNotifications.remove(id);
+}
+
+async function scheduleNotification({ device, repositories }, notification) {
+  const { id, timeMs, body } = notification;
+  if ((await device.notifications.getPermission()) !== "granted") return;
+  // Stored first, so that a crash cannot leave a notification that no sync would cancel.
+  repositories.scheduledNotifications.save({ id, timeMs, body: null });
+  await device.notifications.schedule(notification);
+  repositories.scheduledNotifications.save({ id, timeMs, body });
+}
+
 export async function syncScheduledNotifications(context) {
   const { scheduledNotifications, settings } = context.repositories;
-  const { notifications } = context.device;
   const { onboarded, notifyLeave, notifyReminder } = settings.get();
   if (!onboarded) return;
 
@@ -65,26 +78,20 @@ export async function syncScheduledNotifications(context) {
   const deliveredIds = storedRows
     .filter((row) => isDeliveredReminder(row, nowMs))
     .map(({ id }) => id);
+  // Android may deliver late, so a departure that is already due is still expected.
   const expectedNotifications = [
     ...(notifyLeave ? listDepartures(context) : []),
-    ...(notifyReminder ? listReminders(context) : []),
-  ].filter(({ id, timeMs }) => timeMs > nowMs && !deliveredIds.includes(id));
+    ...(notifyReminder ? listReminders(context).filter(({ timeMs }) => timeMs > nowMs) : []),
+  ].filter(({ id }) => !deliveredIds.includes(id));
 
-  for (const { id, timeMs } of storedRows) {
-    if (deliveredIds.includes(id) || expectedNotifications.some((expected) => expected.id === id))
-      continue;
-    // Android may deliver late, so a notification that is already due is left to arrive.
-    if (timeMs > nowMs) await notifications.cancel(id);
-    scheduledNotifications.remove(id);
+  const retainedIds = [...deliveredIds, ...expectedNotifications.map(({ id }) => id)];
+  for (const { id } of storedRows) {
+    if (!retainedIds.includes(id)) await cancelNotification(context, id);
   }
   for (const notification of expectedNotifications) {
     const { id, timeMs, body } = notification;
-    if (storedRows.some((row) => row.id === id && row.timeMs === timeMs && row.body === body))
-      continue;
-    if ((await notifications.getPermission()) !== "granted") return;
-    // Stored first, so that a crash cannot leave a notification that no sync would cancel.
-    scheduledNotifications.save({ id, timeMs, body: null });
-    await notifications.schedule(notification);
-    scheduledNotifications.save({ id, timeMs, body });
+    const storedRow = storedRows.find((row) => row.id === id);
+    const isScheduled = storedRow?.timeMs === timeMs && storedRow.body === body;
+    if (timeMs > nowMs && !isScheduled) await scheduleNotification(context, notification);
   }
 }

@@ -8,7 +8,7 @@ const CHANNEL_ID = "visits";
 async function ensureChannel() {
   if (Platform.OS !== "android") return;
   await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
-    name: "Arrivals and departures",
+    name: "Visits and reminders",
     importance: Notifications.AndroidImportance.DEFAULT,
     sound: null,
     showBadge: false,

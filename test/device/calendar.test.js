@@ -122,10 +122,13 @@ describe.each(["ERR_EVENT_NOT_FOUND", "E_EVENT_NOT_FOUND"])(
   },
 );
 
-test.each(["updateEvent", "deleteEvent"])("%s rejects on any other lookup error", async (name) => {
+test.each([
+  ["updateEvent", calendar.updateEvent],
+  ["deleteEvent", calendar.deleteEvent],
+])("%s rejects on any other lookup error", async (_name, changeEvent) => {
   failLookup("ERR_MISSING_PERMISSION");
 
-  await expect(calendar[name]("a", EVENT)).rejects.toThrow("ERR_MISSING_PERMISSION");
+  await expect(changeEvent("a", EVENT)).rejects.toThrow("ERR_MISSING_PERMISSION");
 });
 
 test("rejects when an existing event cannot be deleted", async () => {

@@ -47,11 +47,11 @@ test("returns the new permission from a request", async () => {
 });
 
 test.each([
-  ["requestPermission", "requestPermissionsAsync"],
-  ["present", "scheduleNotificationAsync"],
-])("%s creates the channel before %s, on Android only", async (method, libraryMethod) => {
+  ["requestPermission", Notifications.requestPermissionsAsync],
+  ["present", Notifications.scheduleNotificationAsync],
+])("%s creates the channel first, on Android only", async (method, libraryFunction) => {
   let channelIds;
-  Notifications[libraryMethod].mockImplementation(async () => {
+  libraryFunction.mockImplementation(async () => {
     channelIds = Notifications.setNotificationChannelAsync.mock.calls.map(([id]) => id);
     return { status: "granted" };
   });

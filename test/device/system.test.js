@@ -129,15 +129,18 @@ describe("system", () => {
 
 describe("haptics", () => {
   test.each([
-    ["playSuccess", "notificationAsync", ["success"]],
-    ["playError", "notificationAsync", ["error"]],
-    ["playSelection", "selectionAsync", []],
-  ])("%s calls %s and ignores its rejection", async (method, libraryMethod, expectedArguments) => {
-    Haptics[libraryMethod].mockRejectedValue(new Error("Haptics unavailable"));
-    await haptics[method]();
+    ["playSuccess", haptics.playSuccess, Haptics.notificationAsync, ["success"]],
+    ["playError", haptics.playError, Haptics.notificationAsync, ["error"]],
+    ["playSelection", haptics.playSelection, Haptics.selectionAsync, []],
+  ])(
+    "%s ignores a rejection from the library",
+    async (_name, playFeedback, libraryFunction, expectedArguments) => {
+      libraryFunction.mockRejectedValue(new Error("Haptics unavailable"));
+      await playFeedback();
 
-    expect(Haptics[libraryMethod]).toHaveBeenCalledWith(...expectedArguments);
-  });
+      expect(libraryFunction).toHaveBeenCalledWith(...expectedArguments);
+    },
+  );
 });
 
 describe("dialogs", () => {

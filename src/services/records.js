@@ -58,7 +58,7 @@ function findEarliestDate({ visits, settings }, overrideDate) {
   return dates.filter(Boolean).sort()[0] ?? null;
 }
 
-/** Returns the date tracking began, or an earlier one that the user corrected. */
+/** Returns the date tracking began, or an earlier corrected one. Null before onboarding. */
 export function findFirstTrackedDate({ repositories }) {
   return findEarliestDate(repositories, repositories.overrides.findFirstCorrectedDate());
 }

@@ -34,9 +34,10 @@ export function recalculateSnapshots(context, dates) {
 
 /** Adds the snapshots that are missing at either end, and removes those outside the range. */
 export function completeSnapshots(context) {
-  const { snapshots, settings } = context.repositories;
-  if (settings.getTrackingStartDate() === null) return;
-  const firstMonth = getMonth(findFirstTrackedDate(context));
+  const { snapshots } = context.repositories;
+  const firstTrackedDate = findFirstTrackedDate(context);
+  if (firstTrackedDate === null) return;
+  const firstMonth = getMonth(firstTrackedDate);
   const lastMonth = addMonths(context.getCurrentMonth(), -1);
 
   let stored = snapshots.getRange();

@@ -80,8 +80,8 @@ export const DARK_COLORS = {
   controlShadow: "0 1px 4px rgba(0, 0, 0, 0.4)",
 };
 
-/** Returns the foreground and background colors of a tone such as "accent" or "neutral". */
-export function getToneColors(colors, tone) {
-  if (tone === "neutral") return { color: colors.textSecondary, tint: colors.inset };
-  return { color: colors[tone], tint: colors[`${tone}Tint`] };
+/** Returns the palette keys of a tone such as "accent", "warning" or "neutral". */
+export function getToneColors(tone) {
+  if (tone === "neutral") return { color: "textSecondary", tint: "inset" };
+  return { color: tone, tint: `${tone}Tint` };
 }

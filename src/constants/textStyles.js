@@ -14,6 +14,7 @@ export const TEXT_STYLES = {
   button: { fontFamily: semiBold, fontSize: 16, lineHeight: 21 },
   bodyStrong: { fontFamily: semiBold, fontSize: 15, lineHeight: 20 },
   body: { fontFamily: medium, fontSize: 15, lineHeight: 21 },
+  bannerTitle: { fontFamily: semiBold, fontSize: 14, lineHeight: 19 },
   label: { fontFamily: semiBold, fontSize: 13, lineHeight: 18 },
   secondary: { fontFamily: medium, fontSize: 13, lineHeight: 18 },
   captionStrong: { fontFamily: semiBold, fontSize: 12, lineHeight: 16 },

@@ -1,0 +1,13 @@
+import ErrorText from "./ErrorText";
+import Text from "./Text";
+
+/** Sits by the submit button, since the refused field may be scrolled out of view. */
+export default function FormErrorSummary({ errors }) {
+  if (errors.form) return <ErrorText message={errors.form} />;
+  if (Object.keys(errors).length === 0) return null;
+  return (
+    <Text variant="secondary" color="danger" isCentered>
+      Check the message in red above.
+    </Text>
+  );
+}

@@ -1,0 +1,74 @@
+import useAction from "../../store/useAction";
+import { useAppStore, useServices } from "../../store/useAppStore";
+import { formatRelativeDate } from "../../utils/formatDate";
+import { formatCount } from "../../utils/formatText";
+import { formatMomentTime } from "../../utils/formatTime";
+import { CALENDAR_NOTICES } from "../settings/calendarNotices";
+import { MANUAL_MODE_CAUSES } from "../settings/manualModeCauses";
+import Banner from "../ui/Banner";
+
+function describeShortfall({ remainingRequired, remainingAvailable }) {
+  const daysLeft =
+    remainingAvailable === 0
+      ? "none are"
+      : `${remainingAvailable} ${remainingAvailable === 1 ? "is" : "are"}`;
+  return `You need ${formatCount(remainingRequired, "more day")} and ${daysLeft} left.`;
+}
+
+export default function TodayBanners({ overview, onReview, onFixDetection }) {
+  const { summary, flaggedVisit, day } = overview;
+  const services = useServices();
+  const { runAction } = useAction();
+  const uses24HourClock = useAppStore((state) => state.uses24HourClock);
+  const cause = MANUAL_MODE_CAUSES[useAppStore((state) => state.deviceStatus?.manualModeCause)];
+  const calendarNotice = CALENDAR_NOTICES[useAppStore((state) => state.settings.calendarNotice)];
+
+  function describeFlaggedVisit({ officeName, date, startMoment }) {
+    const time = formatMomentTime(startMoment, uses24HourClock);
+    return `You arrived at ${officeName} ${formatRelativeDate(date, day.date)} at ${time}, but your phone missed the exit.`;
+  }
+
+  return (
+    <>
+      {flaggedVisit && (
+        <Banner
+          tone="warning"
+          icon="time"
+          title="When did you leave?"
+          message={describeFlaggedVisit(flaggedVisit)}
+          action={{ label: "Review", description: "Review the visit", onPress: onReview }}
+        />
+      )}
+      {!summary.isReachable && (
+        <Banner
+          tone="danger"
+          icon="alert-circle"
+          title="Target no longer reachable"
+          message={describeShortfall(summary)}
+        />
+      )}
+      {cause && (
+        <Banner
+          tone="warning"
+          icon="location"
+          title={cause.title}
+          message={`${cause.reason} Days you log by hand still count.`}
+          action={{ label: "Fix", description: "Fix auto-detection", onPress: onFixDetection }}
+        />
+      )}
+      {calendarNotice && (
+        <Banner
+          tone="warning"
+          icon="calendar"
+          title="Calendar sync turned off"
+          message={calendarNotice}
+          action={{
+            label: "OK",
+            description: "Dismiss the calendar notice",
+            onPress: () => runAction(services.dismissCalendarNotice),
+          }}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,39 @@
+import { StyleSheet, View } from "react-native";
+
+import { formatCount, roundToDecimals } from "../../utils/formatText";
+import DayCell from "../calendar/DayCell";
+import WeekdayLabels from "../calendar/WeekdayLabels";
+import Card from "../ui/Card";
+import Note from "../ui/Note";
+import { describeMissedRequiredDays } from "../calendar/dayAppearance";
+
+export default function WeekCard({ week, onShowDay }) {
+  const goal = formatCount(roundToDecimals(week.goal, 1), "day");
+  const missedNote = describeMissedRequiredDays(week.days);
+  return (
+    <Card
+      title="This week"
+      trailing={<Note>{`${week.attended} of ${goal}`}</Note>}
+      style={styles.card}
+    >
+      <View style={styles.strip}>
+        <WeekdayLabels />
+        <View style={styles.days}>
+          {week.days.map((day) => (
+            <View key={day.date} style={styles.day}>
+              <DayCell day={day} onPress={onShowDay} />
+            </View>
+          ))}
+        </View>
+      </View>
+      {missedNote && <Note>{missedNote}</Note>}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 8, paddingVertical: 13 },
+  strip: { marginHorizontal: -3 },
+  days: { flexDirection: "row" },
+  day: { flex: 1 },
+});

@@ -1,0 +1,58 @@
+import { StyleSheet } from "react-native";
+
+import useAction from "../../store/useAction";
+import { useDevice, useServices } from "../../store/useAppStore";
+import { formatMonthName } from "../../utils/formatDate";
+import Button from "../ui/Button";
+import Card from "../ui/Card";
+import Stack from "../ui/Stack";
+import PlanForecast from "./PlanForecast";
+
+export default function PlanCard({ summary, forecast }) {
+  const services = useServices();
+  const { dialogs } = useDevice();
+  const { runAction } = useAction();
+  const { month, remainingAvailable } = summary;
+  const plannedCount = forecast.plannedDates.length;
+
+  async function clearPlan() {
+    const isConfirmed = await dialogs.confirm({
+      title: `Clear your plan for ${formatMonthName(month)}?`,
+      message: "Days you have already attended still count.",
+      confirmLabel: "Clear plan",
+      cancelLabel: "Cancel",
+      isDestructive: true,
+    });
+    if (isConfirmed) runAction(() => services.clearPlan(month));
+  }
+
+  return (
+    <Card title="Will I make it?">
+      <PlanForecast summary={summary} forecast={forecast} />
+      <Stack isRow isWrapping gap={8}>
+        {forecast.shortfall > 0 && plannedCount < remainingAvailable && (
+          <Button
+            isSmall
+            icon="sparkles"
+            label="Suggest days"
+            onPress={() => runAction(() => services.planSuggestedDays(month))}
+            style={styles.action}
+          />
+        )}
+        {plannedCount > 0 && (
+          <Button
+            isSmall
+            variant="tonal"
+            label="Clear plan"
+            onPress={clearPlan}
+            style={styles.action}
+          />
+        )}
+      </Stack>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  action: { flexGrow: 1 },
+});

@@ -1,0 +1,38 @@
+import { StyleSheet } from "react-native";
+
+import { formatLongDate } from "../../utils/formatDate";
+import { formatCount } from "../../utils/formatText";
+import ListRow from "../ui/ListRow";
+
+function describeForecast({ target, remainingRequired }, { plannedDates, reachDate, shortfall }) {
+  const plannedText = `${formatCount(plannedDates.length, "day")} planned, ${remainingRequired} needed`;
+  if (reachDate) {
+    return {
+      icon: "flag",
+      tone: "success",
+      title: `You’ll reach ${target} on ${formatLongDate(reachDate)}`,
+      subtitle: plannedText,
+    };
+  }
+  if (plannedDates.length === 0) {
+    return {
+      icon: "calendar",
+      title: "No days planned yet",
+      subtitle: `Plan ${formatCount(shortfall, "day")} to see when you’ll reach ${target}.`,
+    };
+  }
+  return {
+    icon: "trending-up",
+    tone: "warning",
+    title: `Your plan is ${formatCount(shortfall, "day")} short`,
+    subtitle: plannedText,
+  };
+}
+
+export default function PlanForecast({ summary, forecast }) {
+  return <ListRow {...describeForecast(summary, forecast)} style={styles.row} />;
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: 0, paddingVertical: 0 },
+});

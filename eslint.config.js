@@ -90,7 +90,7 @@ const HERMES_RULES = {
 };
 
 module.exports = defineConfig([
-  { ignores: ["build/", "android/", "ios/", "**/.expo/"] },
+  { ignores: ["**/build/", "android/", "ios/", "**/.expo/"] },
   expoConfig,
   { rules: { "no-unused-vars": ["error", { ignoreRestSiblings: true }] } },
   {

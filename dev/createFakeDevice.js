@@ -53,6 +53,7 @@ function createInitialState() {
 export function createFakeDevice({ now, ...overrides }) {
   const state = { ...createInitialState(), nowMs: Date.parse(now), ...overrides };
   const foregroundListeners = createListenerSet();
+  const backButtonListeners = createListenerSet();
 
   return {
     state,
@@ -74,7 +75,9 @@ export function createFakeDevice({ now, ...overrides }) {
       isOnline: async () => state.isOnline,
       isReduceMotionEnabled: async () => state.isReduceMotionEnabled,
       setColorScheme: (appearance) => void (state.colorScheme = appearance),
+      subscribeToBackButton: backButtonListeners.subscribe,
       emitForeground: foregroundListeners.notify,
+      emitBackButton: backButtonListeners.notify,
     },
     widgets: {
       publishTimeline: async (entries) => void (state.widgetTimeline = entries),

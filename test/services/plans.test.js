@@ -78,7 +78,6 @@ describe("suggested days", () => {
 });
 
 describe("suggested days in any month", () => {
-  const PROPERTY_OPTIONS = { seed: 2027, numRuns: 40 };
   const DATES = listDates("2027-03-01", "2027-03-31");
   const dateList = fc.subarray(DATES, { maxLength: 6 });
   const scenarioArbitrary = fc.record({
@@ -109,33 +108,39 @@ describe("suggested days in any month", () => {
     return app;
   }
 
+  function assertForAllScenarios(checkApp) {
+    const property = fc.asyncProperty(scenarioArbitrary, async (scenario) => {
+      const app = await createScenarioApp(scenario);
+      try {
+        checkApp(app, scenario);
+      } finally {
+        // Open connections exhaust the memory of sql.js when numRuns is raised.
+        await app.services.waitForSync();
+        app.database.closeSync();
+      }
+    });
+    return fc.assert(property, { seed: 2027, numRuns: 40 });
+  }
+
   test("meet a reachable target when followed", () =>
-    fc.assert(
-      fc.asyncProperty(scenarioArbitrary, async (scenario) => {
-        const app = await createScenarioApp(scenario);
-        const { isReachable, met } = app.services.getMonthSummary(MONTH);
-        fc.pre(isReachable && !met);
-        app.services.planSuggestedDays(MONTH);
-        const { plannedDates } = getForecast(app);
-        setToday(app, "2027-04-01");
-        app.services.markDays(plannedDates, "office");
-        expect(app.services.getMonthSummary(MONTH).met).toBe(true);
-      }),
-      PROPERTY_OPTIONS,
-    ));
+    assertForAllScenarios((app) => {
+      const { isReachable, met } = app.services.getMonthSummary(MONTH);
+      fc.pre(isReachable && !met);
+      app.services.planSuggestedDays(MONTH);
+      const { plannedDates } = getForecast(app);
+      setToday(app, "2027-04-01");
+      app.services.markDays(plannedDates, "office");
+      expect(app.services.getMonthSummary(MONTH).met).toBe(true);
+    }));
 
   test("never use a day off or a past day", () =>
-    fc.assert(
-      fc.asyncProperty(scenarioArbitrary, async (scenario) => {
-        const { services } = await createScenarioApp(scenario);
-        const datesOff = [...scenario.ptoDates, ...scenario.holidayDates];
-        const usableDates = DATES.slice(scenario.elapsedDayCount).filter(
-          (date) => scenario.workdays.includes(getWeekday(date)) && !datesOff.includes(date),
-        );
-        expect(usableDates).toEqual(expect.arrayContaining(services.planSuggestedDays(MONTH)));
-      }),
-      PROPERTY_OPTIONS,
-    ));
+    assertForAllScenarios(({ services }, scenario) => {
+      const datesOff = [...scenario.ptoDates, ...scenario.holidayDates];
+      const usableDates = DATES.slice(scenario.elapsedDayCount).filter(
+        (date) => scenario.workdays.includes(getWeekday(date)) && !datesOff.includes(date),
+      );
+      expect(usableDates).toEqual(expect.arrayContaining(services.planSuggestedDays(MONTH)));
+    }));
 });
 
 describe("the reminder date", () => {

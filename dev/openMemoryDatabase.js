@@ -26,6 +26,17 @@ export async function openMemoryDatabase(bytes) {
     }
   }
 
+  // expo-sqlite reads the row id through the C API, which sql.js lacks. This query stands in for
+  // that call, so it alone is prepared once.
+  let rowIdStatement = null;
+
+  function getLastInsertRowId() {
+    rowIdStatement ??= connection.prepare("SELECT last_insert_rowid()");
+    const [rowId] = rowIdStatement.get([]);
+    rowIdStatement.reset();
+    return rowId;
+  }
+
   const database = {
     getAllSync,
     getFirstSync: (source, parameters) => getAllSync(source, parameters)[0] ?? null,
@@ -33,7 +44,7 @@ export async function openMemoryDatabase(bytes) {
 
     runSync(source, parameters) {
       getAllSync(source, parameters);
-      return getAllSync("SELECT last_insert_rowid() AS lastInsertRowId, changes() AS changes")[0];
+      return { lastInsertRowId: getLastInsertRowId(), changes: connection.getRowsModified() };
     },
 
     withTransactionSync(task) {
@@ -50,7 +61,8 @@ export async function openMemoryDatabase(bytes) {
     serializeSync() {
       const { foreign_keys: foreignKeys } = database.getFirstSync("PRAGMA foreign_keys");
       const serializedBytes = connection.export();
-      // export reopens the connection, which resets its pragmas.
+      // export reopens the connection, which frees its statements and resets its pragmas.
+      rowIdStatement = null;
       database.execSync(`PRAGMA foreign_keys = ${foreignKeys}`);
       return serializedBytes;
     },

@@ -1,11 +1,9 @@
 // Draws the images in assets/ as SVG and rasterizes them with Chromium.
-// Usage: npx tsx scripts/generateIcons.js
 
 import path from "node:path";
 
-import { chromium } from "playwright-core";
-
 import { LIGHT_COLORS } from "../src/constants/palette";
+import { launchBrowser } from "./preview/browser";
 
 const OUTPUT_DIRECTORY = path.join(__dirname, "../assets");
 const { heroGradient, heroText, heroTextSecondary, ring: ringColor, ringTrack } = LIGHT_COLORS;
@@ -87,9 +85,7 @@ async function writeImage(page, image) {
 }
 
 async function generateIcons() {
-  const browser = await chromium.launch({
-    executablePath: process.env.CHROMIUM_PATH ?? "/usr/bin/chromium",
-  });
+  const browser = await launchBrowser();
   const page = await browser.newPage();
   for (const image of IMAGES) await writeImage(page, image);
   await browser.close();

@@ -2,9 +2,7 @@ import { useEffect, useState } from "react";
 
 import AppRoot from "../../AppRoot";
 import { createSimulator } from "./createSimulator";
-
-// A phone draws no focus outline around a text field and no scroll bar track.
-const PHONE_CSS = "input { outline: none; } * { scrollbar-width: none; }";
+import "./phone.css";
 
 /** Runs the app on the simulator, which it shares with the panel and the browser tests. */
 export default function PhoneApp() {
@@ -17,10 +15,5 @@ export default function PhoneApp() {
     });
   }, []);
 
-  return (
-    <>
-      <style>{PHONE_CSS}</style>
-      {simulator && <AppRoot loadServices={simulator.loadServices} device={simulator.device} />}
-    </>
-  );
+  return simulator && <AppRoot loadServices={simulator.loadServices} device={simulator.device} />;
 }

@@ -48,7 +48,7 @@ function createDriver(page) {
 
     async loadSampleData() {
       await runInPage((simulator) => simulator.loadSampleData());
-      await callService("addTimeOff", { startDate: "2027-03-11", endDate: "2027-03-12" });
+      await callService("addTimeOff", { startDate: "2027-03-04", endDate: "2027-03-05" });
     },
 
     async pickFile(label, name, text) {

@@ -1,5 +1,5 @@
 import { useIsFocused } from "@react-navigation/native";
-import { useEffect, useRef, useState } from "react";
+import { useState } from "react";
 
 import DayDetailSheet from "../components/day/DayDetailSheet";
 import MonthGridCard from "../components/month/MonthGridCard";
@@ -30,15 +30,10 @@ export default function MonthTab() {
     month,
   );
   const [detailDate, setDetailDate] = useState(null);
-  const scrollView = useRef(null);
+
   const isSelecting = selectedDates !== null;
   const finishSelection = () => setMonthView({ selectedDates: null });
   useBackButton(useIsFocused() && isSelecting ? finishSelection : null);
-
-  // History and Today open a month at its grid, wherever this tab was scrolled to.
-  useEffect(() => {
-    scrollView.current?.scrollTo({ y: 0, animated: false });
-  }, [month, isSelecting]);
 
   function stepMonth(step) {
     const nextMonth = addMonths(month, step);
@@ -54,7 +49,7 @@ export default function MonthTab() {
 
   return (
     <ScreenBackground>
-      <ScrollContent ref={scrollView}>
+      <ScrollContent scrollResetKey={`${month} ${isSelecting}`}>
         <ScreenTitle
           overline={
             summary.target === 0
@@ -79,7 +74,7 @@ export default function MonthTab() {
           onSelect={() => setMonthView({ selectedDates: [] })}
           onShowCurrent={month === currentMonth ? null : () => setMonthView({ month: null })}
         />
-        {!summary.met && summary.remainingAvailable > 0 && (
+        {!isSelecting && !summary.met && summary.remainingAvailable > 0 && (
           <PlanCard summary={summary} forecast={forecast} />
         )}
         <WeeklyChartCard weeks={weeks} />

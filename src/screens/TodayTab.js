@@ -52,7 +52,7 @@ export default function TodayTab({ navigation }) {
             preferenceKey="earlierDaysOffer"
             icon="calendar"
             title={`Been in already in ${formatMonthName(summary.month)}?`}
-            message="Days before you installed Tallyday count too."
+            message="Days before you installed count too."
             actionLabel="Add earlier days"
             onAccept={() => addEarlierDays(summary.month)}
           />

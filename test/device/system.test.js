@@ -2,7 +2,7 @@ import * as Haptics from "expo-haptics";
 import { openSettings } from "expo-linking";
 import { getCalendars, getLocales } from "expo-localization";
 import { getNetworkStateAsync } from "expo-network";
-import { AccessibilityInfo, Alert, Appearance, AppState } from "react-native";
+import { AccessibilityInfo, Alert, Appearance, AppState, BackHandler } from "react-native";
 
 import * as clock from "../../src/device/clock";
 import * as dialogs from "../../src/device/dialogs";
@@ -88,6 +88,15 @@ describe("system", () => {
     system.subscribeToForeground(listener);
     ["inactive", "background", "active"].forEach(AppState.addEventListener.mock.lastCall[1]);
 
+    expect(listener).toHaveBeenCalledTimes(1);
+  });
+
+  test("consumes a back press that it hands to the listener", () => {
+    const addEventListener = jest.spyOn(BackHandler, "addEventListener");
+    const listener = jest.fn();
+    system.subscribeToBackButton(listener);
+
+    expect(addEventListener.mock.lastCall[1]()).toBe(true);
     expect(listener).toHaveBeenCalledTimes(1);
   });
 

@@ -7,13 +7,16 @@ import useTheme from "../../store/useTheme";
 import Icon from "../ui/Icon";
 import Text from "../ui/Text";
 import Touchable from "../ui/Touchable";
+import useTextLayout from "../ui/useTextLayout";
 import DaySwatch from "./DaySwatch";
 import RequiredDot from "./RequiredDot";
-import { DAY_APPEARANCES, describeDay, getAppearanceName } from "./dayAppearance";
+import { DAY_APPEARANCES, getAppearanceName } from "./dayAppearance";
+import { describeDay } from "./describeDays";
 
 /** `isSelected` is undefined outside selection mode. */
 export default function DayCell({ day, isSelected, onPress }) {
   const { colors } = useTheme();
+  const borderRadius = useTextLayout().isNarrow ? CORNER_RADII.narrowCell : CORNER_RADII.cell;
   const isToday = useToday() === day.date;
   const appearance = DAY_APPEARANCES[isSelected ? "selected" : getAppearanceName(day)];
   return (
@@ -22,9 +25,15 @@ export default function DayCell({ day, isSelected, onPress }) {
       aria-checked={isSelected}
       aria-label={describeDay(day, isToday)}
       onPress={() => onPress(day.date)}
-      style={[styles.outline, { borderColor: isToday ? colors.accent : colors.transparent }]}
+      style={[
+        styles.outline,
+        {
+          borderRadius: borderRadius + 3,
+          borderColor: isToday ? colors.accent : colors.transparent,
+        },
+      ]}
     >
-      <DaySwatch appearance={appearance} style={styles.cell}>
+      <DaySwatch appearance={appearance} style={[styles.cell, { borderRadius }]}>
         <Text variant="bannerTitle" color={appearance.color} isCompact>
           {getDayOfMonth(day.date)}
         </Text>
@@ -42,9 +51,8 @@ const styles = StyleSheet.create({
     alignSelf: "stretch",
     padding: 1,
     borderWidth: 2,
-    borderRadius: CORNER_RADII.cell + 3,
   },
-  cell: { paddingTop: 6, paddingBottom: 3, borderRadius: CORNER_RADII.cell },
+  cell: { paddingTop: 6, paddingBottom: 3 },
   icon: { height: 14, justifyContent: "center" },
   requiredDot: { position: "absolute", top: -1, right: -1 },
 });

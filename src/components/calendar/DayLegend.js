@@ -1,4 +1,4 @@
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import Icon from "../ui/Icon";
 import Stack from "../ui/Stack";
@@ -22,15 +22,10 @@ function renderEntry(label, symbol) {
 }
 
 function renderSwatch(appearance) {
+  if (!appearance.icon) return null;
   return (
     <DaySwatch appearance={appearance} style={styles.swatch}>
-      {appearance.icon ? (
-        <Icon name={appearance.icon} size={11} color={appearance.color} />
-      ) : (
-        <Text variant="captionStrong" color={appearance.color} allowFontScaling={false}>
-          6
-        </Text>
-      )}
+      <Icon name={appearance.icon} size={11} color={appearance.color} />
     </DaySwatch>
   );
 }
@@ -42,16 +37,16 @@ export default function DayLegend({ days }) {
     ...OPTIONAL_ENTRIES.filter((name) => shownNames.includes(name)),
   ];
   return (
-    <Stack aria-hidden isRow isWrapping gap={6} style={styles.legend}>
+    <View aria-hidden style={styles.legend}>
       {names.map((name) =>
         renderEntry(DAY_APPEARANCES[name].label, renderSwatch(DAY_APPEARANCES[name])),
       )}
       {days.some((day) => day.isRequired) && renderEntry("Required", <RequiredDot />)}
-    </Stack>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  legend: { columnGap: 12 },
+  legend: { flexDirection: "row", flexWrap: "wrap", columnGap: 14, rowGap: 6 },
   swatch: { justifyContent: "center", width: 18, height: 18, borderRadius: 6 },
 });

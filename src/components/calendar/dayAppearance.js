@@ -1,6 +1,3 @@
-import { formatLongDate, formatShortDate } from "../../utils/formatDate";
-import { formatList, pluralizeNoun } from "../../utils/formatText";
-
 // The values are palette keys. Each status has its own icon or outline, so none relies on color.
 export const DAY_APPEARANCES = {
   attended: {
@@ -49,7 +46,7 @@ export const DAY_APPEARANCES = {
   },
   open: { description: "working day", background: "transparent", color: "text", border: "border" },
   nonworking: {
-    label: "Non-working",
+    label: "No box: non-working",
     description: "non-working day",
     background: "transparent",
     color: "textMuted",
@@ -59,25 +56,4 @@ export const DAY_APPEARANCES = {
 
 export function getAppearanceName(day) {
   return day.status === "missed" && day.isRequired ? "missedRequired" : day.status;
-}
-
-export function describeDay(day, isToday) {
-  return [
-    formatLongDate(day.date),
-    isToday && "today",
-    day.isRequired && "required",
-    DAY_APPEARANCES[getAppearanceName(day)].description,
-    day.holidayName,
-  ]
-    .filter(Boolean)
-    .join(", ");
-}
-
-/** Returns a sentence that names the missed required days, or null if there are none. */
-export function describeMissedRequiredDays(days) {
-  const dates = days
-    .filter((day) => getAppearanceName(day) === "missedRequired")
-    .map((day) => day.date);
-  if (dates.length === 0) return null;
-  return `${pluralizeNoun(dates.length, "Required day")} missed: ${formatList(dates.map(formatShortDate))}.`;
 }

@@ -23,6 +23,14 @@ function explainCount(day, hasVisits, today) {
   const message = `It will count after ${minimum} in an office.`;
   if (day.status === "planned")
     return { tone: "accent", icon: "calendar", title: "Planned office day", message };
+  if (day.type !== "working") {
+    return {
+      tone: "neutral",
+      icon: "sunny",
+      title: "Day off",
+      message: "You aren’t expected in the office.",
+    };
+  }
   if (day.date > today)
     return { tone: "neutral", icon: "calendar", title: "Still to come", message };
   return { ...NOT_COUNTED, title, message: "No visits on this day." };

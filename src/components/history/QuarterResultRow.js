@@ -20,8 +20,10 @@ export default function QuarterResultRow({ quarter }) {
       style={[styles.row, { backgroundColor: colors.accentTint }]}
     >
       <Stack isFlexible gap={1}>
-        <Text variant="overline" color="accent">{`Quarter · ${months}`}</Text>
-        <Text variant="cardTitle">{`${attended}/${target} office days`}</Text>
+        <Text variant="overline" color="accent">
+          {months}
+        </Text>
+        <Text variant="cardTitle">{`Quarter: ${attended}/${target} days`}</Text>
       </Stack>
       <ResultChip isMet={met} />
     </Stack>

@@ -2,7 +2,7 @@ import { StyleSheet } from "react-native";
 
 import CalendarGrid from "../calendar/CalendarGrid";
 import DayLegend from "../calendar/DayLegend";
-import { describeMissedRequiredDays } from "../calendar/dayAppearance";
+import { describeMissedRequiredDays } from "../calendar/describeDays";
 import Button from "../ui/Button";
 import Card from "../ui/Card";
 import Note from "../ui/Note";

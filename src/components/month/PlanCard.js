@@ -33,6 +33,7 @@ export default function PlanCard({ summary, forecast }) {
         {forecast.shortfall > 0 && plannedCount < remainingAvailable && (
           <Button
             isSmall
+            variant="tonal"
             icon="sparkles"
             label="Suggest days"
             onPress={() => runAction(() => services.planSuggestedDays(month))}

@@ -1,16 +1,19 @@
 import { StyleSheet } from "react-native";
 
-import { formatLongDate } from "../../utils/formatDate";
+import { formatMonthName, formatShortDate } from "../../utils/formatDate";
 import { formatCount } from "../../utils/formatText";
 import ListRow from "../ui/ListRow";
 
-function describeForecast({ target, remainingRequired }, { plannedDates, reachDate, shortfall }) {
-  const plannedText = `${formatCount(plannedDates.length, "day")} planned, ${remainingRequired} needed`;
+function describeForecast(
+  { month, target, remainingRequired },
+  { plannedDates, reachDate, shortfall },
+) {
+  const plannedText = `${formatCount(plannedDates.length, "day")} planned, ${remainingRequired} needed in ${formatMonthName(month)}`;
   if (reachDate) {
     return {
       icon: "flag",
       tone: "success",
-      title: `You’ll reach ${target} on ${formatLongDate(reachDate)}`,
+      title: `You’ll reach ${target} on ${formatShortDate(reachDate)}`,
       subtitle: plannedText,
     };
   }

@@ -1,35 +1,15 @@
-import { Platform, StyleSheet } from "react-native";
+import { Platform } from "react-native";
 
-import FormTextField from "../ui/FormTextField";
-import Stack from "../ui/Stack";
+import FormFieldPair from "../ui/FormFieldPair";
+
+const FIELDS = [
+  { name: "lat", label: "Latitude", placeholder: "e.g. 51.5353" },
+  { name: "lng", label: "Longitude", placeholder: "e.g. -0.1246" },
+];
 
 // The numeric keypad on iOS has no minus sign.
 const KEYBOARD_TYPE = Platform.select({ ios: "numbers-and-punctuation", default: "numeric" });
 
 export default function CoordinateFields({ form }) {
-  return (
-    <Stack isRow gap={10} style={styles.row}>
-      <FormTextField
-        form={form}
-        name="lat"
-        label="Latitude"
-        placeholder="e.g. 51.5353"
-        keyboardType={KEYBOARD_TYPE}
-        style={styles.field}
-      />
-      <FormTextField
-        form={form}
-        name="lng"
-        label="Longitude"
-        placeholder="e.g. -0.1246"
-        keyboardType={KEYBOARD_TYPE}
-        style={styles.field}
-      />
-    </Stack>
-  );
+  return <FormFieldPair form={form} fields={FIELDS} keyboardType={KEYBOARD_TYPE} />;
 }
-
-const styles = StyleSheet.create({
-  row: { alignItems: "flex-start" },
-  field: { flex: 1 },
-});

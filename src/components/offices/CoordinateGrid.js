@@ -7,13 +7,13 @@ import Icon from "../ui/Icon";
 
 const GRID_SIZE = 480;
 const LINE_POSITIONS = Array.from({ length: 17 }, (_, index) => index * 30);
-const MAX_CIRCLE_RADIUS = 110;
+const MAX_CIRCLE_RADIUS = 135;
 
 /** The grey grid that stands in for map tiles, centred on the pin. It fills its parent. */
 export default function CoordinateGrid({ hasPin, radiusM }) {
   const { colors } = useTheme();
   const center = GRID_SIZE / 2;
-  // A square-root scale keeps both 100 m and 1000 m in view.
+  // A square-root scale keeps a 100 m circle larger than the pin.
   const circleRadius = MAX_CIRCLE_RADIUS * Math.sqrt(radiusM / MAX_RADIUS_M);
   return (
     <View

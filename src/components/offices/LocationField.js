@@ -1,5 +1,5 @@
 import { useCallback, useEffect, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, View, useWindowDimensions } from "react-native";
 
 import { CORNER_RADII } from "../../constants/dimensions";
 import { useDevice, useServices } from "../../store/useAppStore";
@@ -10,6 +10,9 @@ import Stack from "../ui/Stack";
 import CoordinateFields from "./CoordinateFields";
 import CoordinateGrid from "./CoordinateGrid";
 import { getPin, toCoordinateFields } from "./officeFormValues";
+
+const MAP_HEIGHT_RATIO = 0.32;
+const GRID_HEIGHT_RATIO = 0.2;
 
 const NO_POSITION_MESSAGE = "Your phone couldn’t find you. Check that location is on for Tallyday.";
 const NO_MAP_NOTE =
@@ -23,6 +26,7 @@ export default function LocationField({ form }) {
   const { colors } = useTheme();
   const services = useServices();
   const { MapView } = useDevice();
+  const windowHeight = useWindowDimensions().height;
   const pin = getPin(form.values);
   const [initialPin] = useState(pin);
   const [focus, setFocus] = useState(initialPin);
@@ -64,7 +68,7 @@ export default function LocationField({ form }) {
         <View
           style={[
             styles.map,
-            showsGrid && styles.shortMap,
+            { height: windowHeight * (showsGrid ? GRID_HEIGHT_RATIO : MAP_HEIGHT_RATIO) },
             { borderColor: isPinMissing ? colors.danger : colors.border },
           ]}
         >
@@ -97,7 +101,7 @@ export default function LocationField({ form }) {
 }
 
 const styles = StyleSheet.create({
-  map: { height: 270, overflow: "hidden", borderWidth: 1, borderRadius: CORNER_RADII.card },
-  shortMap: { height: 160 },
+  map: { overflow: "hidden", borderWidth: 1, borderRadius: CORNER_RADII.card },
+
   controls: { position: "absolute", top: 12, right: 12 },
 });

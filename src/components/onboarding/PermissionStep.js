@@ -51,7 +51,7 @@ export default function PermissionStep({ onFinish, onBack }) {
 
   function renderState({ title, value, requests }) {
     if (value === "granted") return <Chip tone="success" icon="checkmark-circle" label="Allowed" />;
-    if (value === "denied") return <Chip tone="neutral" label="Not allowed" />;
+    if (value === "denied") return <Chip tone="neutral" label="Off" />;
     return (
       <Button
         isSmall

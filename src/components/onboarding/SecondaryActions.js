@@ -13,6 +13,6 @@ export default function SecondaryActions({ skipLabel, onBack, onSkip }) {
 }
 
 const styles = StyleSheet.create({
-  row: { justifyContent: "space-between", marginHorizontal: -12 },
+  row: { justifyContent: "space-between", marginHorizontal: -16 },
   skip: { flexShrink: 1 },
 });

@@ -1,14 +1,11 @@
-import { StyleSheet } from "react-native";
-
 import { addMonths } from "../../domain/dates";
 import { parseNumber } from "../../domain/fieldValues";
 import { formatMonthName } from "../../utils/formatDate";
-import FormTextField from "../ui/FormTextField";
+import FormFieldPair from "../ui/FormFieldPair";
 import ListCard from "../ui/ListCard";
 import OptionRow from "../ui/OptionRow";
 import Section from "../ui/Section";
 import SegmentedControl from "../ui/SegmentedControl";
-import Stack from "../ui/Stack";
 
 const QUESTION = "How does your employer check?";
 
@@ -22,6 +19,11 @@ const MONTH_OPTIONS = Array.from({ length: 12 }, (_, index) => ({
   value: index + 1,
   label: formatMonthName(addMonths("2001-01", index)),
 }));
+
+const WEEK_FIELDS = [
+  { name: "bestWeekCount", label: "Best weeks" },
+  { name: "weekCount", label: "Of the last" },
+];
 
 function explainPeriod({ periodType, weekCount, bestWeekCount }) {
   if (periodType === "month") return null;
@@ -53,28 +55,8 @@ export default function EvaluationFields({ form }) {
         </ListCard>
       )}
       {values.periodType === "rolling" && (
-        <Stack isRow gap={10} style={styles.row}>
-          <FormTextField
-            form={form}
-            name="bestWeekCount"
-            label="Best weeks"
-            inputMode="numeric"
-            style={styles.field}
-          />
-          <FormTextField
-            form={form}
-            name="weekCount"
-            label="Of the last"
-            inputMode="numeric"
-            style={styles.field}
-          />
-        </Stack>
+        <FormFieldPair form={form} fields={WEEK_FIELDS} inputMode="numeric" />
       )}
     </Section>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { alignItems: "flex-start", marginTop: 4 },
-  field: { flex: 1 },
-});

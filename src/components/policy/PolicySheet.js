@@ -75,7 +75,7 @@ export default function PolicySheet({ onClose }) {
       <Section
         label="Required days"
         error={errors.requiredWeekdays}
-        note="Optional. Fixed team days are marked on your calendar; holidays and PTO excuse them."
+        note="Optional. Fixed team days are marked in Today and Month; holidays and PTO excuse them."
       >
         <WeekdayPicker
           label="Required day"

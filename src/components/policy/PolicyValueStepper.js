@@ -1,4 +1,4 @@
-import { StyleSheet, TextInput } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { MAX_FONT_SCALES, TEXT_STYLES } from "../../constants/textStyles";
 import { parseNumber } from "../../domain/fieldValues";
@@ -8,6 +8,7 @@ import useTheme from "../../store/useTheme";
 import { formatPolicyUnit } from "../../utils/formatPolicy";
 import Card from "../ui/Card";
 import IconButton from "../ui/IconButton";
+import Input from "../ui/Input";
 import Note from "../ui/Note";
 import Stack from "../ui/Stack";
 
@@ -15,7 +16,7 @@ const PERCENT_STEP = 5;
 
 /** The number can be stepped or typed. `text` is what is in the field. */
 export default function PolicyValueStepper({ type, text, workdayCount, hasError, onChange }) {
-  const { colors, isDark } = useTheme();
+  const { colors } = useTheme();
   const { haptics } = useDevice();
   const value = parseNumber(text) || 0;
   const step = type === "percent" ? PERCENT_STEP : 1;
@@ -41,16 +42,16 @@ export default function PolicyValueStepper({ type, text, workdayCount, hasError,
           style={styles.button}
         />
         <Stack isFlexible gap={0}>
-          <TextInput
+          <Input
             aria-label={`Number, in ${unit}`}
             value={text}
             onChangeText={onChange}
             inputMode="decimal"
-            returnKeyType="done"
+
             selectTextOnFocus
-            keyboardAppearance={isDark ? "dark" : "light"}
+
             maxFontSizeMultiplier={MAX_FONT_SCALES.display}
-            style={[styles.input, { color: colors.text }]}
+            style={styles.input}
           />
           <Note isCentered>{unit}</Note>
         </Stack>

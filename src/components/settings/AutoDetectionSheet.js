@@ -70,7 +70,12 @@ export default function AutoDetectionSheet({ onClose }) {
       )}
     >
       {cause ? (
-        <Banner tone="warning" icon="location" title={cause.reason} message={cause.advice} />
+        <Banner
+          tone="warning"
+          icon="location"
+          title={cause.reason}
+          message={`${cause.advice} Days you log by hand still count.`}
+        />
       ) : (
         <Banner
           tone="success"

@@ -12,8 +12,8 @@ const TOGGLES = [
   {
     setting: "notifyReminder",
     icon: "alarm",
-    title: "Last-chance reminder",
-    subtitle: "The evening before you need every day left",
+    title: "Reminder",
+    subtitle: "When no spare day is left",
   },
 ];
 

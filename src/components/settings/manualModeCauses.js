@@ -14,7 +14,7 @@ export const MANUAL_MODE_CAUSES = {
   },
   no_location: {
     title: LOCATION_OFF_TITLE,
-    reason: "Tallyday isn’t allowed to use location.",
+    reason: "Location isn’t allowed.",
     advice: "Allow it “Always”, so that days count while the app is closed.",
   },
   approximate: {

@@ -33,8 +33,8 @@ export default function RemainingDaysRing({ summary }) {
         <View style={styles.content}>
           {met ? (
             <Icon
-              name={target === 0 ? "sunny" : "checkmark-sharp"}
-              size={target === 0 ? 44 : 58}
+              name={target === 0 ? "sunny" : "checkmark-circle"}
+              size={target === 0 ? 44 : 62}
               color="heroText"
             />
           ) : (

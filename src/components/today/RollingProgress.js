@@ -43,7 +43,9 @@ export default function RollingProgress({ evaluation }) {
           hasResult ? <ResultChip isMet={met} /> : <Chip tone="neutral" label="First week" />
         }
       />
-      <RollingWeeksChart weeks={weeks} currentWeek={currentWeek} weekCount={weekCount} />
+      {hasResult && (
+        <RollingWeeksChart weeks={weeks} currentWeek={currentWeek} weekCount={weekCount} />
+      )}
       <Stack gap={2}>
         <Text variant="bodyStrong">{describeCurrentWeek(currentWeek, hasResult && met)}</Text>
         <Note>{describeResult(evaluation)}</Note>

@@ -25,7 +25,7 @@ export default function TodayBanners({ overview, onReview, onFixDetection }) {
 
   function describeFlaggedVisit({ officeName, date, startMoment }) {
     const time = formatMomentTime(startMoment, uses24HourClock);
-    return `You arrived at ${officeName} ${formatRelativeDate(date, day.date)} at ${time}, but your phone missed the exit.`;
+    return `${officeName}, ${formatRelativeDate(date, day.date)} from ${time}. No exit was detected.`;
   }
 
   return (
@@ -52,7 +52,7 @@ export default function TodayBanners({ overview, onReview, onFixDetection }) {
           tone="warning"
           icon="location"
           title={cause.title}
-          message={`${cause.reason} Days you log by hand still count.`}
+          message={cause.reason}
           action={{ label: "Fix", description: "Fix auto-detection", onPress: onFixDetection }}
         />
       )}

@@ -7,15 +7,18 @@ import Icon from "./Icon";
 import Stack from "./Stack";
 import Text from "./Text";
 import Touchable from "./Touchable";
+import useTextLayout from "./useTextLayout";
 
 /** `action` is `{ label, onPress }`, with an optional longer `description` for screen readers. */
 export default function Banner({ tone, icon, title, message, action }) {
   const { colors } = useTheme();
+  const { isNarrow, isLargeText } = useTextLayout();
   const { color, tint } = getToneColors(tone);
+  const hasIcon = !isLargeText && !(isNarrow && action);
   return (
-    <Stack isRow gap={12} style={[styles.banner, { backgroundColor: colors[tint] }]}>
-      <Icon name={icon} size={22} color={color} />
-      <Stack accessible aria-live="polite" isFlexible gap={1}>
+    <Stack isRow={!isLargeText} gap={12} style={[styles.banner, { backgroundColor: colors[tint] }]}>
+      {hasIcon && <Icon name={icon} size={22} color={color} />}
+      <Stack accessible aria-live="polite" isFlexible={!isLargeText} gap={1}>
         <Text variant="bannerTitle" color={color}>
           {title}
         </Text>
@@ -31,7 +34,7 @@ export default function Banner({ tone, icon, title, message, action }) {
           onPress={action.onPress}
           style={styles.action}
         >
-          <Text variant="bannerTitle" color={color} isCompact>
+          <Text variant="bannerTitle" color={color} style={styles.actionLabel}>
             {action.label}
           </Text>
         </Touchable>
@@ -48,6 +51,6 @@ const styles = StyleSheet.create({
     minWidth: MIN_TOUCH_SIZE,
     minHeight: MIN_TOUCH_SIZE,
     marginVertical: -8,
-    marginLeft: -6,
   },
+  actionLabel: { textDecorationLine: "underline" },
 });

@@ -7,7 +7,7 @@ export default function FormErrorSummary({ errors }) {
   if (Object.keys(errors).length === 0) return null;
   return (
     <Text variant="secondary" color="danger" isCentered>
-      Check the message in red above.
+      Check the marked field above.
     </Text>
   );
 }

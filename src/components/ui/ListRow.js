@@ -5,6 +5,7 @@ import IconTile from "./IconTile";
 import Stack from "./Stack";
 import Text from "./Text";
 import Touchable from "./Touchable";
+import useTextLayout from "./useTextLayout";
 
 /** A pressable row ends in a chevron unless it is given `trailing`. */
 export default function ListRow({
@@ -18,9 +19,11 @@ export default function ListRow({
   style,
   ...props
 }) {
+  const { isLargeText } = useTextLayout();
   const content = (
     <>
-      {icon ? <IconTile icon={icon} tone={tone} /> : leading}
+      {icon && !isLargeText && <IconTile icon={icon} tone={tone} />}
+      {leading}
       <Stack isFlexible gap={1}>
         <Text variant="bodyStrong" color={tone === "danger" ? "danger" : "text"}>
           {title}

@@ -1,12 +1,11 @@
-import { StyleSheet, useWindowDimensions } from "react-native";
+import { StyleSheet } from "react-native";
 
 import Stack from "./Stack";
 import Text from "./Text";
-
-const NARROW_WINDOW_WIDTH = 375;
+import useTextLayout from "./useTextLayout";
 
 export default function ScreenTitle({ overline, title, trailing }) {
-  const isCrowded = useWindowDimensions().width < NARROW_WINDOW_WIDTH && trailing;
+  const isCrowded = useTextLayout().isNarrow && trailing;
   return (
     <Stack isRow gap={8} style={styles.row}>
       <Stack isFlexible gap={0}>

@@ -1,27 +1,29 @@
 import { useState } from "react";
-import { StyleSheet, TextInput } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { CORNER_RADII } from "../../constants/dimensions";
 import { DEFAULT_MAX_FONT_SCALE, FONT_FAMILIES } from "../../constants/textStyles";
 import useTheme from "../../store/useTheme";
+import Input from "./Input";
 import Section from "./Section";
 
-export default function TextField({ label, error, note, style, ...inputProps }) {
-  const { colors, isDark } = useTheme();
+export default function TextField({
+  label,
+  error,
+  isInvalid = Boolean(error),
+  style,
+  ...inputProps
+}) {
+  const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
-  const borderColor = error ? colors.danger : colors[isFocused ? "accent" : "border"];
+  const borderColor = isInvalid ? colors.danger : colors[isFocused ? "accent" : "border"];
   return (
-    <Section label={label} error={error} note={note} style={style}>
-      <TextInput
+    <Section label={label} error={error} style={style}>
+      <Input
         aria-label={label}
-        autoCorrect={false}
-        returnKeyType="done"
-        keyboardAppearance={isDark ? "dark" : "light"}
-        placeholderTextColor={colors.textMuted}
         maxFontSizeMultiplier={DEFAULT_MAX_FONT_SCALE}
-        onFocus={() => setIsFocused(true)}
-        onBlur={() => setIsFocused(false)}
-        style={[styles.input, { color: colors.text, backgroundColor: colors.surface, borderColor }]}
+        onFocusChange={setIsFocused}
+        style={[styles.input, { backgroundColor: colors.surface, borderColor }]}
         {...inputProps}
       />
     </Section>

@@ -15,6 +15,11 @@ function findOpenVisitAt(records, moment) {
   return findOpenVisit(applyTimeLimits({ visits: records.visits, presence: [] }, moment).visits);
 }
 
+export function summarizeMonthAt(records, month, moment) {
+  const dates = records.dates.filter((date) => date.startsWith(month));
+  return summarizeMonths({ ...records, dates }, moment)[0];
+}
+
 function buildDayAt(records, date, moment) {
   return buildDays({ ...records, dates: [date] }, moment)[0];
 }
@@ -63,9 +68,7 @@ function listChangeTimes(records, now, getUtcOffsetMinutes) {
 export function buildWidgetTimeline(records, now, getUtcOffsetMinutes) {
   return listChangeTimes(records, now, getUtcOffsetMinutes).map((epochMs) => {
     const moment = toMoment(epochMs, getUtcOffsetMinutes);
-    const month = getMonth(getLocalDate(moment));
-    const dates = records.dates.filter((date) => date.startsWith(month));
-    const [summary] = summarizeMonths({ ...records, dates }, moment);
+    const summary = summarizeMonthAt(records, getMonth(getLocalDate(moment)), moment);
     return { moment, summary, openVisit: findOpenVisitAt(records, moment) ?? null };
   });
 }

@@ -1,10 +1,11 @@
+import { summarizeMonthAt } from "../../domain/widgetTimeline";
 import { formatMonthName } from "../../utils/formatDate";
 import { formatCount } from "../../utils/formatText";
 import { formatMomentTime } from "../../utils/formatTime";
-import { loadMonthSummary } from "../records";
 
-function buildArrivalNotification(context, visit) {
-  const { month, met, remainingRequired } = loadMonthSummary(context, context.getCurrentMonth());
+function buildArrivalNotification(context, records, visit) {
+  const month = context.getCurrentMonth();
+  const { met, remainingRequired } = summarizeMonthAt(records, month, context.getNow());
   const time = formatMomentTime(visit.startMoment, context.device.locale.uses24HourClock());
   const progress = met
     ? `Your ${formatMonthName(month)} target is met.`
@@ -16,13 +17,13 @@ function buildArrivalNotification(context, visit) {
   };
 }
 
-export async function notifyArrival(context) {
+export async function notifyArrival(context, getRecords) {
   const { visits, settings } = context.repositories;
   const { notifications } = context.device;
   const visit = visits.findOpen();
   if (!visit || visit.arrivalNotified) return;
   if (settings.get().notifyArrive && (await notifications.getPermission()) === "granted") {
-    await notifications.present(buildArrivalNotification(context, visit));
+    await notifications.present(buildArrivalNotification(context, getRecords(), visit));
   }
   visits.markArrivalNotified(visit.id);
 }

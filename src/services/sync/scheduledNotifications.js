@@ -1,13 +1,11 @@
 import { DAY_MS, addMonths } from "../../domain/dates";
 import { EXIT_DEBOUNCE_MS } from "../../domain/geofence/reopening";
 import { getElapsedMinutes, resolveLocalTime } from "../../domain/moments";
-import { summarizeMonths } from "../../domain/monthSummary";
 import { findReminderDate } from "../../domain/planning";
-import { findCountingMoment } from "../../domain/widgetTimeline";
+import { findCountingMoment, summarizeMonthAt } from "../../domain/widgetTimeline";
 import { formatMonthName } from "../../utils/formatDate";
 import { formatCount } from "../../utils/formatText";
 import { formatDuration, formatMomentTime } from "../../utils/formatTime";
-import { loadMonthRecords } from "../records";
 
 const REMINDER_TIME = "18:00";
 // A delivered reminder is remembered until its month has ended, so that it is sent once.
@@ -31,20 +29,22 @@ function listDepartures(context) {
 }
 
 /** Covers next month too, since the app may not run again before then. */
-function listReminders(context) {
-  const month = context.getCurrentMonth();
-  const records = loadMonthRecords(context, month, addMonths(month, 1));
+function listReminders(context, records) {
+  const currentMonth = context.getCurrentMonth();
   // An open visit will count today with no further event, so assume that it does.
   const moment = findCountingMoment(records, context.getNow()) ?? context.getNow();
-  return summarizeMonths(records, moment).flatMap((summary) => {
+  return [currentMonth, addMonths(currentMonth, 1)].flatMap((month) => {
+    const summary = summarizeMonthAt(records, month, moment);
     const date = findReminderDate(summary, context.getToday());
     if (!date) return [];
     const dayCount = formatCount(summary.remainingRequired, "more office day");
+    const timeMs = resolveLocalTime(date, REMINDER_TIME, context.getUtcOffsetMinutes).epochMs;
+    if (timeMs <= context.getNow().epochMs) return [];
     return {
-      id: `reminder-${summary.month}`,
+      id: `reminder-${month}`,
       title: "Every working day counts from tomorrow",
-      body: `You need ${dayCount} in ${formatMonthName(summary.month)}, with none to spare.`,
-      timeMs: resolveLocalTime(date, REMINDER_TIME, context.getUtcOffsetMinutes).epochMs,
+      body: `You need ${dayCount} in ${formatMonthName(month)}, with none to spare.`,
+      timeMs,
     };
   });
 }
@@ -68,7 +68,7 @@ async function scheduleNotification({ device, repositories }, notification) {
   repositories.scheduledNotifications.save({ id, timeMs, body });
 }
 
-export async function syncScheduledNotifications(context) {
+export async function syncScheduledNotifications(context, getRecords) {
   const { scheduledNotifications, settings } = context.repositories;
   const { onboarded, notifyLeave, notifyReminder } = settings.get();
   if (!onboarded) return;
@@ -81,7 +81,7 @@ export async function syncScheduledNotifications(context) {
   // Android may deliver late, so a departure that is already due is still expected.
   const expectedNotifications = [
     ...(notifyLeave ? listDepartures(context) : []),
-    ...(notifyReminder ? listReminders(context).filter(({ timeMs }) => timeMs > nowMs) : []),
+    ...(notifyReminder ? listReminders(context, getRecords()) : []),
   ].filter(({ id }) => !deliveredIds.includes(id));
 
   const retainedIds = [...deliveredIds, ...expectedNotifications.map(({ id }) => id)];

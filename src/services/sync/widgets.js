@@ -1,10 +1,6 @@
-import { addMonths } from "../../domain/dates";
 import { buildWidgetTimeline } from "../../domain/widgetTimeline";
 import { formatMonthName } from "../../utils/formatDate";
 import { formatMomentTime } from "../../utils/formatTime";
-import { loadMonthRecords } from "../records";
-
-const FUTURE_MONTH_COUNT = 2;
 
 const toUtcTimestamp = (moment) => new Date(moment.epochMs).toISOString();
 
@@ -23,13 +19,11 @@ function buildWidgetState({ repositories, device }, { moment, summary, openVisit
   };
 }
 
-export function syncWidgets(context) {
+export function syncWidgets(context, getRecords) {
   const { widgets } = context.device;
   if (!context.repositories.settings.get().onboarded) return widgets.clear();
 
-  const month = context.getCurrentMonth();
-  const records = loadMonthRecords(context, month, addMonths(month, FUTURE_MONTH_COUNT));
-  const timeline = buildWidgetTimeline(records, context.getNow(), context.getUtcOffsetMinutes);
+  const timeline = buildWidgetTimeline(getRecords(), context.getNow(), context.getUtcOffsetMinutes);
   return widgets.publishTimeline(
     timeline.map((entry) => ({
       timeMs: entry.moment.epochMs,

@@ -29,7 +29,7 @@ export const TEXT_STYLES = {
 };
 
 // How far the phone's text size may scale each style. Large styles grow less, as the system's do.
-export const MAX_FONT_SCALES = { display: 1.15, title: 1.4, heading: 1.5 };
+export const MAX_FONT_SCALES = { display: 1.15, title: 1.4, heading: 1.5, button: 1.6 };
 export const DEFAULT_MAX_FONT_SCALE = 2;
-// For text in a cell of fixed width: seven-column rows, the ring and the tab bar.
+// For text in a space that cannot grow or scroll: seven-column rows, the ring, pinned bars.
 export const COMPACT_MAX_FONT_SCALE = 1.25;

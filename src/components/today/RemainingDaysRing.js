@@ -52,5 +52,5 @@ export default function RemainingDaysRing({ summary }) {
 }
 
 const styles = StyleSheet.create({
-  content: { alignItems: "center", paddingHorizontal: 10, paddingBottom: 6 },
+  content: { alignItems: "center", paddingHorizontal: 16, paddingBottom: 6 },
 });

@@ -6,7 +6,7 @@ export default function FormErrorSummary({ errors }) {
   if (errors.form) return <ErrorText message={errors.form} />;
   if (Object.keys(errors).length === 0) return null;
   return (
-    <Text variant="secondary" color="danger" isCentered>
+    <Text variant="secondary" color="danger" isCentered isCompact>
       Check the marked field above.
     </Text>
   );

@@ -18,7 +18,7 @@ export default function SheetTitle({ title, subtitle, onClose, dragProps }) {
           <Text role="heading" variant="heading">
             {title}
           </Text>
-          {subtitle && <Note>{subtitle}</Note>}
+          {subtitle && <Note isCompact>{subtitle}</Note>}
         </Stack>
         <IconButton icon="close" label={`Close ${title}`} onPress={onClose} />
       </Stack>

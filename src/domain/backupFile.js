@@ -1,6 +1,6 @@
 // Converts between stored records and the text of a backup file.
 
-import { getDotPath, safeParse } from "valibot";
+import { validate } from "superstruct";
 
 import { ValidationError } from "./ValidationError";
 import { BACKUP_FORMAT, BACKUP_VERSION, BackupSchema } from "./backupSchema";
@@ -87,11 +87,10 @@ function parseDocument(text) {
       "This backup is from a newer version of Tallyday. Update the app, then try again.",
     );
   }
-  const result = safeParse(BackupSchema, json, { abortEarly: true });
-  if (!result.success) {
-    throw createDamageError(`${getDotPath(result.issues[0])} is missing or invalid.`);
-  }
-  return result.output;
+  // `mask` drops unknown fields, which would otherwise be inserted as columns.
+  const [error, document] = validate(json, BackupSchema, { coerce: true, mask: true });
+  if (error) throw createDamageError(`${error.path.join(".")} is missing or invalid.`);
+  return document;
 }
 
 /** Applies the rules of the app's own forms to each item. */

@@ -1,6 +1,21 @@
 // The shape of a version 1 backup file. docs/privacy.md describes the fields.
 
-import * as v from "valibot";
+import {
+  array,
+  boolean,
+  enums,
+  integer,
+  literal,
+  nonempty,
+  nullable,
+  number,
+  object,
+  pattern,
+  refine,
+  size,
+  string,
+  type,
+} from "superstruct";
 
 import { isSupportedDate } from "./dates";
 import { DAY_TYPES } from "./days";
@@ -9,87 +24,86 @@ import { parseTimestamp } from "./moments";
 export const BACKUP_FORMAT = "tallyday-backup";
 export const BACKUP_VERSION = 1;
 
-const DateSchema = v.pipe(v.string(), v.check(isSupportedDate));
-const IdSchema = v.pipe(v.number(), v.safeInteger(), v.minValue(1));
+const DateSchema = refine(string(), "date", isSupportedDate);
+const IdSchema = size(integer(), 1, Number.MAX_SAFE_INTEGER);
 
-const TimestampSchema = v.pipe(
-  v.string(),
-  v.check(
-    (timestamp) =>
-      isSupportedDate(timestamp.slice(0, 10)) && parseTimestamp(timestamp, () => 0) !== null,
-  ),
+const TimestampSchema = refine(
+  string(),
+  "timestamp",
+  (timestamp) =>
+    isSupportedDate(timestamp.slice(0, 10)) && parseTimestamp(timestamp, () => 0) !== null,
 );
 
-const PolicySchema = v.object({
-  effectiveFrom: v.pipe(DateSchema, v.endsWith("-01")),
-  type: v.string(),
-  value: v.number(),
-  workdays: v.array(v.number()),
-  rounding: v.string(),
-  minMinutes: v.number(),
-  prorateForLeave: v.boolean(),
-  evaluationPeriod: v.looseObject({ type: v.string() }),
-  requiredWeekdays: v.array(v.number()),
+const PolicySchema = object({
+  effectiveFrom: pattern(DateSchema, /-01$/),
+  type: string(),
+  value: number(),
+  workdays: array(number()),
+  rounding: string(),
+  minMinutes: number(),
+  prorateForLeave: boolean(),
+  evaluationPeriod: type({ type: string() }),
+  requiredWeekdays: array(number()),
 });
 
-const OfficeSchema = v.object({
+const OfficeSchema = object({
   id: IdSchema,
-  name: v.string(),
-  lat: v.number(),
-  lng: v.number(),
-  radiusM: v.number(),
-  active: v.boolean(),
+  name: string(),
+  lat: number(),
+  lng: number(),
+  radiusM: number(),
+  active: boolean(),
   createdAt: TimestampSchema,
 });
 
-const VisitSchema = v.object({
+const VisitSchema = object({
   id: IdSchema,
   officeId: IdSchema,
   start: TimestampSchema,
-  end: v.nullable(TimestampSchema),
-  repeatedEnter: v.nullable(TimestampSchema),
-  source: v.picklist(["auto", "manual"]),
-  needsReview: v.boolean(),
+  end: nullable(TimestampSchema),
+  repeatedEnter: nullable(TimestampSchema),
+  source: enums(["auto", "manual"]),
+  needsReview: boolean(),
   createdAt: TimestampSchema,
 });
 
-const DayOverrideSchema = v.object({
+const DayOverrideSchema = object({
   date: DateSchema,
-  type: v.nullable(v.picklist(DAY_TYPES)),
-  forceCounted: v.nullable(v.boolean()),
-  planned: v.boolean(),
+  type: nullable(enums(DAY_TYPES)),
+  forceCounted: nullable(boolean()),
+  planned: boolean(),
 });
 
-const HolidaySchema = v.object({
+const HolidaySchema = object({
   date: DateSchema,
-  name: v.pipe(v.string(), v.nonEmpty()),
-  source: v.picklist(["manual", "public", "imported"]),
+  name: nonempty(string()),
+  source: enums(["manual", "public", "imported"]),
 });
 
-const SettingsSchema = v.object({
+const SettingsSchema = object({
   trackingStartDate: DateSchema,
-  notifyArrive: v.boolean(),
-  notifyLeave: v.boolean(),
-  notifyReminder: v.boolean(),
-  publicHolidays: v.nullable(
-    v.object({
-      countryCode: v.string(),
-      regionCode: v.nullable(v.string()),
-      excludedKeys: v.array(v.string()),
-      removedDates: v.array(DateSchema),
+  notifyArrive: boolean(),
+  notifyLeave: boolean(),
+  notifyReminder: boolean(),
+  publicHolidays: nullable(
+    object({
+      countryCode: string(),
+      regionCode: nullable(string()),
+      excludedKeys: array(string()),
+      removedDates: array(DateSchema),
       endDate: DateSchema,
     }),
   ),
 });
 
-export const BackupSchema = v.object({
-  format: v.literal(BACKUP_FORMAT),
-  version: v.literal(BACKUP_VERSION),
+export const BackupSchema = object({
+  format: literal(BACKUP_FORMAT),
+  version: literal(BACKUP_VERSION),
   exportedAt: TimestampSchema,
   settings: SettingsSchema,
-  policies: v.pipe(v.array(PolicySchema), v.nonEmpty()),
-  offices: v.array(OfficeSchema),
-  visits: v.array(VisitSchema),
-  dayOverrides: v.array(DayOverrideSchema),
-  holidays: v.array(HolidaySchema),
+  policies: nonempty(array(PolicySchema)),
+  offices: array(OfficeSchema),
+  visits: array(VisitSchema),
+  dayOverrides: array(DayOverrideSchema),
+  holidays: array(HolidaySchema),
 });

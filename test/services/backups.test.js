@@ -36,6 +36,12 @@ describe("restoring the version 1 fixture on a new phone", () => {
     expect(JSON.parse(await exportBackupText(app))).toEqual(BACKUP);
   });
 
+  test("ignores unknown fields", async () => {
+    const offices = BACKUP.offices.map((office) => ({ ...office, floor: 3 }));
+    await restoreBackupText(app, JSON.stringify({ ...BACKUP, offices }));
+    expect(JSON.parse(await exportBackupText(app))).toEqual(BACKUP);
+  });
+
   test("completes onboarding", async () => {
     await restoreBackupText(app, BACKUP_TEXT);
     expect(app.services.getSettings().onboarded).toBe(true);

@@ -2,7 +2,7 @@ import { groupByKey } from "./collections";
 import { MINUTE_MS, getMonth, getWeekday } from "./dates";
 import { projectVisits } from "./geofence/closing";
 import { getLocalDate } from "./moments";
-import { calculateUnionMs, splitVisitByDate } from "./visits";
+import { calculateUnionMs, getVisitStartBounds, splitVisitByDate } from "./visits";
 
 export const DAY_TYPES = ["working", "holiday", "pto", "nonworking"];
 export const EMPTY_OVERRIDE = { type: null, forceCounted: null, planned: false };
@@ -43,6 +43,13 @@ function buildDay(date, { policy, override, holidayName, durationMs }) {
   };
 }
 
+function listVisitsNearDates({ visits, dates }) {
+  const [minMs, maxMs] = getVisitStartBounds(dates[0], dates.at(-1));
+  return visits.filter(
+    ({ startMoment }) => startMoment.epochMs >= minMs && startMoment.epochMs <= maxMs,
+  );
+}
+
 /**
  * Applies the day rules, as of `now`, to the stored records of a date range:
  * `{ dates, policiesByMonth, holidays, overrides, visits, trackingStartDate }`.
@@ -52,7 +59,9 @@ export function buildDays(records, now) {
   const indexByDate = (items) => groupByKey(items, (item) => item.date);
   const overridesByDate = indexByDate(records.overrides);
   const holidaysByDate = indexByDate(records.holidays);
-  const intervalsByDate = indexByDate(projectVisits(records.visits, now).flatMap(splitVisitByDate));
+  const intervalsByDate = indexByDate(
+    projectVisits(listVisitsNearDates(records), now).flatMap(splitVisitByDate),
+  );
 
   return records.dates.map((date) => {
     const day = buildDay(date, {

@@ -44,6 +44,12 @@ export function summarizeMonths(records, now) {
   );
 }
 
+/** Summarizes one of the months of `records` as of `moment`. */
+export function summarizeMonthAt(records, month, moment) {
+  const dates = records.dates.filter((date) => date.startsWith(month));
+  return summarizeMonths({ ...records, dates }, moment)[0];
+}
+
 export function groupDaysByWeek(days, firstWeekday) {
   return [...groupByKey(days, (day) => getWeekStart(day.date, firstWeekday)).values()];
 }

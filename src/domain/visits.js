@@ -1,5 +1,5 @@
 import { ValidationError } from "./ValidationError";
-import { HOUR_MS, MINUTE_MS, addDays, toUtcMidnightMs } from "./dates";
+import { DAY_MS, HOUR_MS, MINUTE_MS, addDays, toUtcMidnightMs } from "./dates";
 import { addMilliseconds, getLocalDate } from "./moments";
 
 export const MAX_OPEN_VISIT_HOURS = 16;
@@ -35,6 +35,14 @@ export function isOnLaterDate(moment, earlierMoment) {
 /** An end at exactly midnight belongs to the date before it. */
 export function crossesMidnight(startMoment, endMoment) {
   return isOnLaterDate(addMilliseconds(endMoment, -1), startMoment);
+}
+
+/**
+ * Returns bounds on the start of any visit that touches the range. They allow for a start on the
+ * date before and for any UTC offset.
+ */
+export function getVisitStartBounds(startDate, endDate) {
+  return [toUtcMidnightMs(startDate) - 2 * DAY_MS, toUtcMidnightMs(endDate) + 2 * DAY_MS];
 }
 
 /** Splits a closed visit at midnight into `{ date, startMs, endMs }` intervals. */

@@ -1,10 +1,11 @@
 // The app does not run while time passes, so widgets are given their future states in advance.
 
+import { splitIntoRuns } from "./collections";
 import { MINUTE_MS, addDays, getMonth, getMonthStart } from "./dates";
 import { buildDays } from "./days";
 import { MAX_UNREVIEWED_OVERNIGHT_MS, applyTimeLimits } from "./geofence/closing";
 import { addMilliseconds, getLocalDate, resolveLocalTime } from "./moments";
-import { summarizeMonths } from "./monthSummary";
+import { summarizeMonthAt } from "./monthSummary";
 import { MAX_OPEN_VISIT_MS, findOpenVisit } from "./visits";
 
 function toMoment(epochMs, getUtcOffsetMinutes) {
@@ -13,11 +14,6 @@ function toMoment(epochMs, getUtcOffsetMinutes) {
 
 function findOpenVisitAt(records, moment) {
   return findOpenVisit(applyTimeLimits({ visits: records.visits, presence: [] }, moment).visits);
-}
-
-export function summarizeMonthAt(records, month, moment) {
-  const dates = records.dates.filter((date) => date.startsWith(month));
-  return summarizeMonths({ ...records, dates }, moment)[0];
 }
 
 function buildDayAt(records, date, moment) {
@@ -61,14 +57,23 @@ function listChangeTimes(records, now, getUtcOffsetMinutes) {
   return [...new Set([...boundaryTimes, ...countingTimes])].sort((first, second) => first - second);
 }
 
+function isSameState(first, second) {
+  return (
+    first.summary.month === second.summary.month &&
+    first.summary.attended === second.summary.attended &&
+    first.openVisit?.startMoment.epochMs === second.openVisit?.startMoment.epochMs
+  );
+}
+
 /**
- * Returns `{ moment, summary, openVisit }` for now and for each later time at which they can
+ * Returns `{ moment, summary, openVisit }` for now and for each later time at which they
  * change. `records` (see buildDays) cover the current month and at least the next.
  */
 export function buildWidgetTimeline(records, now, getUtcOffsetMinutes) {
-  return listChangeTimes(records, now, getUtcOffsetMinutes).map((epochMs) => {
+  const entries = listChangeTimes(records, now, getUtcOffsetMinutes).map((epochMs) => {
     const moment = toMoment(epochMs, getUtcOffsetMinutes);
     const summary = summarizeMonthAt(records, getMonth(getLocalDate(moment)), moment);
     return { moment, summary, openVisit: findOpenVisitAt(records, moment) ?? null };
   });
+  return splitIntoRuns(entries, isSameState).map((run) => run[0]);
 }

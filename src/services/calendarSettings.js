@@ -1,7 +1,7 @@
 import { ValidationError } from "../domain/ValidationError";
 import { getMonthStart } from "../domain/dates";
 import { getLocalDate } from "../domain/moments";
-import { getVisitStartBounds } from "./records";
+import { getVisitStartBounds } from "../domain/visits";
 import { linkExistingEvents } from "./sync/calendarEvents";
 import { commitChange } from "./transactions";
 

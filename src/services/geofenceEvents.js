@@ -3,14 +3,14 @@ import { parseGeofenceEvent } from "../domain/geofence/events";
 import { areOfficesOverlapping } from "../domain/offices";
 import { POSITION_TIMEOUT_MS, rejectAfterTimeout } from "./deviceTimeouts";
 import { runIsolated } from "./taskQueue";
-import { commitChange } from "./transactions";
+import { commitChangeAt } from "./transactions";
 import { updateDetectionState } from "./visitStorage";
 
 /** Returns a recent position if `event` is an enter where offices overlap, otherwise null. */
-async function findPosition({ device, repositories }, { type, office }) {
-  const hasOverlap = repositories.offices
-    .listActive()
-    .some((other) => other.id !== office.id && areOfficesOverlapping(office, other));
+async function findPosition({ device }, { type, office }, offices) {
+  const hasOverlap = offices.some(
+    (other) => other.id !== office.id && areOfficesOverlapping(office, other),
+  );
   if (type !== "enter" || !hasOverlap) return null;
   const positionRequest = device.location.getRecentPosition();
   return rejectAfterTimeout(positionRequest, POSITION_TIMEOUT_MS).catch(() => null);
@@ -42,9 +42,9 @@ async function processEvent(context, rawEvent) {
   const offices = context.repositories.offices.listActive();
   const event = parseGeofenceEvent(rawEvent, offices, context.getUtcOffsetMinutes);
   if (!event) return;
-  const position = await findPosition(context, event);
+  const position = await findPosition(context, event, offices);
   try {
-    commitChange(context, () => storeEvent(context, event, position), event.moment);
+    commitChangeAt(context, event.moment, () => storeEvent(context, event, position));
   } catch (error) {
     await runIsolated("Storage failure notification", () => reportLostEvent(context, event));
     throw error;

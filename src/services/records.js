@@ -1,25 +1,10 @@
 // Reads a date range from the database and applies the day and month rules to it.
 
-import {
-  DAY_MS,
-  getMonth,
-  getMonthEnd,
-  getMonthStart,
-  listDates,
-  listMonths,
-  toUtcMidnightMs,
-} from "../domain/dates";
+import { getMonth, getMonthEnd, getMonthStart, listDates, listMonths } from "../domain/dates";
 import { buildDays } from "../domain/days";
 import { getLocalDate } from "../domain/moments";
 import { summarizeMonths } from "../domain/monthSummary";
-
-/**
- * Returns bounds on the start of any visit that touches the range. They allow for a start on the
- * date before and for any UTC offset.
- */
-export function getVisitStartBounds(startDate, endDate) {
-  return [toUtcMidnightMs(startDate) - 2 * DAY_MS, toUtcMidnightMs(endDate) + 2 * DAY_MS];
-}
+import { getVisitStartBounds } from "../domain/visits";
 
 function loadRecords({ repositories }, startDate, endDate) {
   const months = listMonths(getMonth(startDate), getMonth(endDate));

@@ -1,5 +1,6 @@
 import { applyTimeLimits } from "../domain/geofence/closing";
 import { extendPublicHolidays } from "./publicHolidayStorage";
+
 import { completeSnapshots } from "./snapshots";
 import { scheduleSync } from "./sync";
 import { updateDetectionState } from "./visitStorage";
@@ -16,16 +17,23 @@ function applyElapsedTime(context, moment) {
  * The path of every change: one transaction, then the listeners, then device sync, which the
  * caller need not wait for. Returns the result of `write`; if that throws, nothing is stored.
  */
-export function commitChange(context, write, moment = context.getNow()) {
+export function commitChangeAt(context, moment, write) {
   const result = context.repositories.runTransaction(() => {
     applyElapsedTime(context, moment);
-    const writeResult = write();
-    completeSnapshots(context);
-    return writeResult;
+    return write();
   });
   scheduleSync(context);
   context.notifyListeners();
   return result;
+}
+
+/** Commits a change by the user, who can also move the first month of History. */
+export function commitChange(context, write) {
+  return commitChangeAt(context, context.getNow(), () => {
+    const result = write();
+    completeSnapshots(context);
+    return result;
+  });
 }
 
 /**

@@ -1,7 +1,6 @@
 import { formatTimestamp, getElapsedMinutes, getLocalDate } from "../domain/moments";
 import { getOfficeLabel } from "../domain/offices";
-import { splitVisitByDate } from "../domain/visits";
-import { getVisitStartBounds } from "./records";
+import { getVisitStartBounds, splitVisitByDate } from "../domain/visits";
 
 /** Adds what screens show to a stored visit; null stays null. */
 export function describeVisit(context, visit) {

@@ -1,4 +1,4 @@
-import { summarizeMonthAt } from "../../domain/widgetTimeline";
+import { summarizeMonthAt } from "../../domain/monthSummary";
 import { formatMonthName } from "../../utils/formatDate";
 import { formatCount } from "../../utils/formatText";
 import { formatMomentTime } from "../../utils/formatTime";
@@ -17,12 +17,12 @@ function buildArrivalNotification(context, records, visit) {
   };
 }
 
-export async function notifyArrival(context, getRecords) {
-  const { visits, settings } = context.repositories;
+export async function notifyArrival(context, { getSettings, getRecords }) {
+  const { visits } = context.repositories;
   const { notifications } = context.device;
   const visit = visits.findOpen();
   if (!visit || visit.arrivalNotified) return;
-  if (settings.get().notifyArrive && (await notifications.getPermission()) === "granted") {
+  if (getSettings().notifyArrive && (await notifications.getPermission()) === "granted") {
     await notifications.present(buildArrivalNotification(context, getRecords(), visit));
   }
   visits.markArrivalNotified(visit.id);

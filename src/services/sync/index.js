@@ -27,11 +27,15 @@ function loadUpcomingRecords(context) {
 /** Queues a sync. The returned promise never rejects. */
 export function scheduleSync(context) {
   return context.syncQueue.enqueue(async () => {
-    // The steps share one read. A change made meanwhile queues a sync of its own.
+    // The steps share these reads. A change made meanwhile queues a sync of its own.
+    let settings;
     let records;
-    const getRecords = () => (records ??= loadUpcomingRecords(context));
+    const reads = {
+      getSettings: () => (settings ??= context.repositories.settings.get()),
+      getRecords: () => (records ??= loadUpcomingRecords(context)),
+    };
     for (const [description, runStep] of Object.entries(SYNC_STEPS)) {
-      await runIsolated(description, () => runStep(context, getRecords));
+      await runIsolated(description, () => runStep(context, reads));
     }
   });
 }

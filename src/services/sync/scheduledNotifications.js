@@ -1,8 +1,9 @@
 import { DAY_MS, addMonths } from "../../domain/dates";
 import { EXIT_DEBOUNCE_MS } from "../../domain/geofence/reopening";
 import { getElapsedMinutes, resolveLocalTime } from "../../domain/moments";
+import { summarizeMonthAt } from "../../domain/monthSummary";
 import { findReminderDate } from "../../domain/planning";
-import { findCountingMoment, summarizeMonthAt } from "../../domain/widgetTimeline";
+import { findCountingMoment } from "../../domain/widgetTimeline";
 import { formatMonthName } from "../../utils/formatDate";
 import { formatCount } from "../../utils/formatText";
 import { formatDuration, formatMomentTime } from "../../utils/formatTime";
@@ -68,9 +69,9 @@ async function scheduleNotification({ device, repositories }, notification) {
   repositories.scheduledNotifications.save({ id, timeMs, body });
 }
 
-export async function syncScheduledNotifications(context, getRecords) {
-  const { scheduledNotifications, settings } = context.repositories;
-  const { onboarded, notifyLeave, notifyReminder } = settings.get();
+export async function syncScheduledNotifications(context, { getSettings, getRecords }) {
+  const { scheduledNotifications } = context.repositories;
+  const { onboarded, notifyLeave, notifyReminder } = getSettings();
   if (!onboarded) return;
 
   const nowMs = context.getNow().epochMs;

@@ -19,9 +19,9 @@ function buildWidgetState({ repositories, device }, { moment, summary, openVisit
   };
 }
 
-export function syncWidgets(context, getRecords) {
+export function syncWidgets(context, { getSettings, getRecords }) {
   const { widgets } = context.device;
-  if (!context.repositories.settings.get().onboarded) return widgets.clear();
+  if (!getSettings().onboarded) return widgets.clear();
 
   const timeline = buildWidgetTimeline(getRecords(), context.getNow(), context.getUtcOffsetMinutes);
   return widgets.publishTimeline(

@@ -21,6 +21,8 @@ function createPlatformProject(platform) {
 module.exports = {
   // The first render in a worker transpiles React Native.
   testTimeout: 120_000,
+  // The default leaves one core idle, which halves the speed on two.
+  maxWorkers: "100%",
   projects: [
     {
       displayName: "node",

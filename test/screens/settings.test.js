@@ -1,4 +1,5 @@
 import { screen } from "@testing-library/react-native";
+import { Switch } from "react-native";
 
 import { fillPermissions } from "../../dev/createFakeDevice";
 import {
@@ -15,6 +16,12 @@ async function renderSettingsTab(options) {
   const app = await renderOnboardedApp(options);
   await press("Settings tab");
   return app;
+}
+
+/** The native switches of iOS and Android name their props differently, so this reads Switch's. */
+function getSwitchProps(label) {
+  return screen.UNSAFE_getAllByType(Switch).find(({ props }) => props.accessibilityLabel === label)
+    .props;
 }
 
 afterEach(() => jest.restoreAllMocks());
@@ -123,7 +130,7 @@ END:VCALENDAR`;
 describe("notifications and calendar", () => {
   test("disables the toggles with a note when permission is denied", async () => {
     await renderSettingsTab({ permissions: fillPermissions("denied") });
-    expect(screen.getByLabelText("Arrival").props.disabled).toBe(true);
+    expect(getSwitchProps("Arrival").disabled).toBe(true);
     expect(screen.getByText("Notifications are off")).toBeOnTheScreen();
   });
 
@@ -137,7 +144,7 @@ describe("notifications and calendar", () => {
     await renderSettingsTab({ permissions: fillPermissions("denied") });
     await press(/^Calendar sync,/);
     await setSwitch("Add visits to my calendar", true);
-    expect(screen.getByLabelText("Add visits to my calendar")).not.toBeChecked();
+    expect(getSwitchProps("Add visits to my calendar").value).toBe(false);
     expect(screen.getByText("Calendar access is off")).toBeOnTheScreen();
   });
 

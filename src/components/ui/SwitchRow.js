@@ -18,7 +18,7 @@ export default function SwitchRow({ value, onChange, disabled, ...rowProps }) {
       {...rowProps}
       trailing={
         <Switch
-          aria-label={rowProps.title}
+          accessibilityLabel={rowProps.title}
           value={value}
           onValueChange={handleChange}
           disabled={disabled}

@@ -6,6 +6,7 @@ import { useDevice } from "./useAppStore";
 /**
  * `runAction(action, { title, message })` plays a haptic, runs one action at a time and shows its
  * failure in an alert. It resolves with whether the action succeeded.
+ * `confirmAndRunAction({ title, message, confirmLabel }, action)` asks first.
  */
 export default function useAction() {
   const { haptics, dialogs } = useDevice();
@@ -30,5 +31,14 @@ export default function useAction() {
     }
   }
 
-  return { runAction, isBusy };
+  async function confirmAndRunAction(dialog, action) {
+    const isConfirmed = await dialogs.confirm({
+      ...dialog,
+      cancelLabel: "Cancel",
+      isDestructive: true,
+    });
+    return isConfirmed && runAction(action);
+  }
+
+  return { runAction, confirmAndRunAction, isBusy };
 }

@@ -2,7 +2,7 @@ import { useState } from "react";
 
 import { getYear } from "../../domain/dates";
 import useAction from "../../store/useAction";
-import { useDevice, useToday } from "../../store/useAppStore";
+import { useToday } from "../../store/useAppStore";
 import { useQuery } from "../../store/useQuery";
 import IconButton from "../ui/IconButton";
 import ListCard from "../ui/ListCard";
@@ -24,21 +24,18 @@ export default function DaysOffByYear({
   describeRange,
   onRemove,
 }) {
-  const { dialogs } = useDevice();
-  const { runAction } = useAction();
+  const { confirmAndRunAction } = useAction();
   const [year, setYear] = useState(getYear(useToday()));
   const ranges = useQuery(queryName, year);
 
-  async function removeRange(range) {
+  function removeRange(range) {
     const { title, subtitle } = describeRange(range);
-    const isConfirmed = await dialogs.confirm({
+    const dialog = {
       title: `Remove ${title}?`,
       message: `${subtitle}. Your target may go up.`,
       confirmLabel: "Remove",
-      cancelLabel: "Cancel",
-      isDestructive: true,
-    });
-    if (isConfirmed) runAction(() => onRemove(range));
+    };
+    confirmAndRunAction(dialog, () => onRemove(range));
   }
 
   function renderRange(range) {

@@ -1,7 +1,7 @@
 import { StyleSheet } from "react-native";
 
 import useAction from "../../store/useAction";
-import { useDevice, useServices } from "../../store/useAppStore";
+import { useServices } from "../../store/useAppStore";
 import { formatMonthName } from "../../utils/formatDate";
 import Button from "../ui/Button";
 import Card from "../ui/Card";
@@ -10,20 +10,17 @@ import PlanForecast from "./PlanForecast";
 
 export default function PlanCard({ summary, forecast }) {
   const services = useServices();
-  const { dialogs } = useDevice();
-  const { runAction } = useAction();
+  const { runAction, confirmAndRunAction } = useAction();
   const { month, remainingAvailable } = summary;
   const plannedCount = forecast.plannedDates.length;
 
-  async function clearPlan() {
-    const isConfirmed = await dialogs.confirm({
+  function clearPlan() {
+    const dialog = {
       title: `Clear your plan for ${formatMonthName(month)}?`,
       message: "Days you have already attended still count.",
       confirmLabel: "Clear plan",
-      cancelLabel: "Cancel",
-      isDestructive: true,
-    });
-    if (isConfirmed) runAction(() => services.clearPlan(month));
+    };
+    confirmAndRunAction(dialog, () => services.clearPlan(month));
   }
 
   return (

@@ -2,7 +2,7 @@ import { StyleSheet } from "react-native";
 
 import { SCREEN_PADDING } from "../../constants/dimensions";
 import useAction from "../../store/useAction";
-import { useDevice, useServices, useToday } from "../../store/useAppStore";
+import { useServices, useToday } from "../../store/useAppStore";
 import { formatCount } from "../../utils/formatText";
 import Button from "../ui/Button";
 import Card from "../ui/Card";
@@ -11,9 +11,8 @@ import Text from "../ui/Text";
 
 export default function SelectionBar({ selectedDates, onFinish }) {
   const services = useServices();
-  const { dialogs } = useDevice();
   const today = useToday();
-  const { runAction } = useAction();
+  const { runAction, confirmAndRunAction } = useAction();
   const dayCount = formatCount(selectedDates.length, "day");
   const actions = [
     {
@@ -32,18 +31,18 @@ export default function SelectionBar({ selectedDates, onFinish }) {
     { mark: "clear", label: "Reset", description: "Reset the selected days", isAllowed: true },
   ];
 
-  const confirmReset = () =>
-    dialogs.confirm({
-      title: `Reset ${dayCount}?`,
-      message: "PTO, plans and days you counted or excluded by hand are cleared. Visits stay.",
-      confirmLabel: "Reset",
-      cancelLabel: "Cancel",
-      isDestructive: true,
-    });
+  const resetDialog = {
+    title: `Reset ${dayCount}?`,
+    message: "PTO, plans and days you counted or excluded by hand are cleared. Visits stay.",
+    confirmLabel: "Reset",
+  };
 
   async function applyMark(mark) {
-    if (mark === "clear" && !(await confirmReset())) return;
-    if (await runAction(() => services.markDays(selectedDates, mark))) onFinish();
+    const markDays = () => services.markDays(selectedDates, mark);
+    const isMarked = await (mark === "clear"
+      ? confirmAndRunAction(resetDialog, markDays)
+      : runAction(markDays));
+    if (isMarked) onFinish();
   }
 
   return (

@@ -10,10 +10,9 @@ import ListCard from "../ui/ListCard";
 import ListRow from "../ui/ListRow";
 import Note from "../ui/Note";
 import Sheet from "../ui/Sheet";
+import { OPEN_SETTINGS_FAILURE } from "./PermissionBanner";
 import { MANUAL_MODE_CAUSES } from "./manualModeCauses";
 import useLastDetectionLabel from "./useLastDetectionLabel";
-
-const SETTINGS_FAILURE = { message: "Open your phone’s Settings app and find Tallyday." };
 
 function listRequirements({ areServicesEnabled, foreground, background, isPrecise }) {
   return [
@@ -64,7 +63,7 @@ export default function AutoDetectionSheet({ onClose }) {
             variant={cause && !fix ? "primary" : "tonal"}
             icon="open-outline"
             label="Open system settings"
-            onPress={() => runAction(system.openSettings, SETTINGS_FAILURE)}
+            onPress={() => runAction(system.openSettings, OPEN_SETTINGS_FAILURE)}
           />
         </>
       )}

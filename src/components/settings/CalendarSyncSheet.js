@@ -2,19 +2,19 @@ import { useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import useAction from "../../store/useAction";
-import { useAppStore, useDevice, useServices } from "../../store/useAppStore";
+import { useAppStore, useServices } from "../../store/useAppStore";
 import Banner from "../ui/Banner";
 import ChoiceRow from "../ui/ChoiceRow";
 import ListCard from "../ui/ListCard";
 import Section from "../ui/Section";
 import Sheet from "../ui/Sheet";
 import SwitchRow from "../ui/SwitchRow";
+import PermissionBanner from "./PermissionBanner";
 
 const CALENDAR_FAILURE = { message: "Your calendar didn’t respond. Try again in a moment." };
 
 export default function CalendarSyncSheet({ onClose }) {
   const services = useServices();
-  const { system } = useDevice();
   const { runAction, isBusy } = useAction();
   const { calendarSyncOn, calendarId } = useAppStore((state) => state.settings);
   // undefined until listed; null if access is denied.
@@ -48,16 +48,10 @@ export default function CalendarSyncSheet({ onClose }) {
         </ListCard>
       </Section>
       {calendars === null && (
-        <Banner
-          tone="warning"
+        <PermissionBanner
           icon="lock-closed"
           title="Calendar access is off"
           message="Allow full access in system settings, then turn sync on."
-          action={{
-            label: "Open",
-            description: "Open system settings",
-            onPress: () => runAction(system.openSettings),
-          }}
         />
       )}
       {calendars?.length === 0 && (

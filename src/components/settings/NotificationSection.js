@@ -1,10 +1,10 @@
 import useAction from "../../store/useAction";
-import { useAppStore, useDevice, useServices } from "../../store/useAppStore";
-import Banner from "../ui/Banner";
+import { useAppStore, useServices } from "../../store/useAppStore";
 import ListCard from "../ui/ListCard";
 import ListRow from "../ui/ListRow";
 import Section from "../ui/Section";
 import SwitchRow from "../ui/SwitchRow";
+import PermissionBanner from "./PermissionBanner";
 
 const TOGGLES = [
   { setting: "notifyArrive", icon: "enter", title: "Arrival" },
@@ -19,7 +19,6 @@ const TOGGLES = [
 
 export default function NotificationSection({ onOpen }) {
   const services = useServices();
-  const { system } = useDevice();
   const { runAction } = useAction();
   const settings = useAppStore((state) => state.settings);
   const permission = useAppStore((state) => state.deviceStatus?.notificationPermission);
@@ -32,16 +31,10 @@ export default function NotificationSection({ onOpen }) {
   return (
     <Section label="Notifications and calendar">
       {permission === "denied" && (
-        <Banner
-          tone="warning"
+        <PermissionBanner
           icon="notifications-off"
           title="Notifications are off"
           message="Allow them for Tallyday in system settings."
-          action={{
-            label: "Open",
-            description: "Open system settings",
-            onPress: () => runAction(system.openSettings),
-          }}
         />
       )}
       <ListCard>

@@ -30,7 +30,7 @@ export default function FormSheet({
   ...sheetProps
 }) {
   const { dialogs } = useDevice();
-  const { runAction } = useAction();
+  const { runAction, confirmAndRunAction } = useAction();
   // The buttons can still be pressed while the sheet slides away.
   const isFinished = useRef(false);
 
@@ -42,14 +42,11 @@ export default function FormSheet({
 
   async function removeItem(close) {
     if (isFinished.current) return;
-    const dialog = removal.dialog && {
-      ...removal.dialog,
-      confirmLabel: removal.label,
-      cancelLabel: "Cancel",
-      isDestructive: true,
-    };
-    if (dialog && !(await dialogs.confirm(dialog))) return;
-    if (!(await runAction(removal.perform))) return;
+    const { label, perform, dialog } = removal;
+    const isRemoved = await (dialog
+      ? confirmAndRunAction({ ...dialog, confirmLabel: label }, perform)
+      : runAction(perform));
+    if (!isRemoved) return;
     isFinished.current = true;
     close();
   }

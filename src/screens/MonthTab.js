@@ -1,18 +1,15 @@
 import { useIsFocused } from "@react-navigation/native";
-import { useState } from "react";
+import { useCallback, useDeferredValue, useState } from "react";
 
 import DayDetailSheet from "../components/day/DayDetailSheet";
+import MonthCharts from "../components/month/MonthCharts";
 import MonthGridCard from "../components/month/MonthGridCard";
-import PaceChartCard from "../components/month/PaceChartCard";
 import PlanCard from "../components/month/PlanCard";
 import SelectionBar from "../components/month/SelectionBar";
-import TargetBreakdown from "../components/month/TargetBreakdown";
-import WeeklyChartCard from "../components/month/WeeklyChartCard";
 import ScreenBackground from "../components/ui/ScreenBackground";
 import ScreenTitle from "../components/ui/ScreenTitle";
 import ScrollContent from "../components/ui/ScrollContent";
 import StepButtons from "../components/ui/StepButtons";
-import { toggleItem } from "../domain/collections";
 import { addMonths, getMonth } from "../domain/dates";
 import { useAppStore, useDevice, useToday } from "../store/useAppStore";
 import useBackButton from "../store/useBackButton";
@@ -24,11 +21,12 @@ export default function MonthTab() {
   const currentMonth = getMonth(useToday());
   const { month: chosenMonth, selectedDates } = useAppStore((state) => state.monthView);
   const setMonthView = useAppStore((state) => state.setMonthView);
+  const toggleSelectedDate = useAppStore((state) => state.toggleSelectedDate);
   const month = chosenMonth ?? currentMonth;
-  const { summary, weeks, paceStatus, forecast, firstMonth, lastMonth } = useQuery(
-    "getMonthOverview",
-    month,
-  );
+  const overview = useQuery("getMonthOverview", month);
+  const { summary, forecast, firstMonth, lastMonth } = overview;
+  // The charts are below the fold, so they render after the grid.
+  const deferredOverview = useDeferredValue(overview);
   const [detailDate, setDetailDate] = useState(null);
 
   const isSelecting = selectedDates !== null;
@@ -41,11 +39,14 @@ export default function MonthTab() {
     setMonthView({ month: nextMonth === currentMonth ? null : nextMonth });
   }
 
-  function handleDatePress(date) {
-    if (!isSelecting) return setDetailDate(date);
-    haptics.playSelection();
-    setMonthView({ selectedDates: toggleItem(selectedDates, date) });
-  }
+  const handleDatePress = useCallback(
+    (date) => {
+      if (!isSelecting) return setDetailDate(date);
+      haptics.playSelection();
+      toggleSelectedDate(date);
+    },
+    [isSelecting, haptics, toggleSelectedDate],
+  );
 
   return (
     <ScreenBackground>
@@ -77,9 +78,7 @@ export default function MonthTab() {
         {!isSelecting && !summary.met && summary.remainingAvailable > 0 && (
           <PlanCard summary={summary} forecast={forecast} />
         )}
-        <WeeklyChartCard weeks={weeks} />
-        <PaceChartCard summary={summary} paceStatus={paceStatus} />
-        <TargetBreakdown summary={summary} />
+        <MonthCharts overview={deferredOverview} />
       </ScrollContent>
       {isSelecting && <SelectionBar selectedDates={selectedDates} onFinish={finishSelection} />}
       {detailDate && <DayDetailSheet date={detailDate} onClose={() => setDetailDate(null)} />}

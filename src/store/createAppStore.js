@@ -1,5 +1,6 @@
 import { createStore } from "zustand/vanilla";
 
+import { toggleItem } from "../domain/collections";
 import { getLocalDate } from "../domain/moments";
 
 const DEFAULT_PREFERENCES = {
@@ -95,6 +96,10 @@ export function createAppStore({ services, device }) {
       },
 
       setMonthView: (changes) => set({ monthView: { ...get().monthView, ...changes } }),
+
+      toggleSelectedDate(date) {
+        get().setMonthView({ selectedDates: toggleItem(get().monthView.selectedDates, date) });
+      },
     };
   });
 }

@@ -1,3 +1,4 @@
+import { useCallback } from "react";
 import { StyleSheet, View } from "react-native";
 import { Calendar } from "react-native-calendars";
 
@@ -15,6 +16,8 @@ const CALENDAR_THEME = { calendarBackground: "transparent", weekVerticalMargin: 
  */
 export default function CalendarGrid({ month, markings, dayComponent, onDatePress, onStep }) {
   const firstWeekday = useAppStore((state) => state.firstWeekday);
+  // While this keeps its identity, the library renders only the days whose marking changed.
+  const handleDayPress = useCallback(({ dateString }) => onDatePress(dateString), [onDatePress]);
   // The library's enableSwipeMonths also claims vertical drags, which the page needs for scrolling.
   const swipeProps = useDrag("x", {
     onEnd: (distance) => Math.abs(distance) > SWIPE_DISTANCE && onStep(distance < 0 ? 1 : -1),
@@ -28,7 +31,7 @@ export default function CalendarGrid({ month, markings, dayComponent, onDatePres
         markedDates={markings}
         dayComponent={dayComponent}
         customHeader={WeekdayLabels}
-        onDayPress={({ dateString }) => onDatePress(dateString)}
+        onDayPress={handleDayPress}
         hideExtraDays
         disableMonthChange
         theme={CALENDAR_THEME}

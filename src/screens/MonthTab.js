@@ -36,7 +36,7 @@ export default function MonthTab() {
   function stepMonth(step) {
     const nextMonth = addMonths(month, step);
     if (nextMonth < firstMonth || nextMonth > lastMonth) return;
-    setMonthView({ month: nextMonth === currentMonth ? null : nextMonth });
+    setMonthView({ month: nextMonth });
   }
 
   const handleDatePress = useCallback(

@@ -44,6 +44,7 @@ export default function TodayTab({ navigation }) {
         <TodayBanners
           overview={overview}
           onReview={() => setSheet({ name: "review", visit: flaggedVisit })}
+          onAddEarlierDays={() => addEarlierDays(summary.month)}
           onFixDetection={() => setSheet({ name: "detection" })}
         />
         <ProgressHero summary={summary} onExplain={() => setSheet({ name: "target" })} />

@@ -70,7 +70,7 @@ export function markDays(context, dates, mark) {
   if (mark === "office") saveDayOverrides(context, dates, { forceCounted: true });
   else if (mark === "clear") saveDayOverrides(context, dates, EMPTY_OVERRIDE);
   else {
-    const changes = mark === "pto" ? { type: "pto" } : { planned: true };
+    const changes = mark === "pto" ? { type: "pto", forceCounted: null } : { planned: true };
     saveDayOverrides(context, selectWorkingDates(context, dates, "date"), changes);
   }
 }

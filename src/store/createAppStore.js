@@ -1,6 +1,7 @@
 import { createStore } from "zustand/vanilla";
 
 import { toggleItem } from "../domain/collections";
+import { getMonth } from "../domain/dates";
 import { getLocalDate } from "../domain/moments";
 
 const DEFAULT_PREFERENCES = {
@@ -9,7 +10,7 @@ const DEFAULT_PREFERENCES = {
   earlierDaysOffer: "shown",
 };
 
-// A null `month` follows the clock; `selectedDates` is null outside selection mode.
+// A null `month` is the current one; `selectedDates` is null outside selection mode.
 const DEFAULT_MONTH_VIEW = { month: null, selectedDates: null };
 
 function readClock({ clock }) {
@@ -50,9 +51,12 @@ export function createAppStore({ services, device }) {
     function reloadData() {
       const data = readData();
       const wasWiped = get().settings.onboarded && !data.settings.onboarded;
-      if (wasWiped)
-        set({ ...data, preferences: DEFAULT_PREFERENCES, monthView: DEFAULT_MONTH_VIEW });
-      else set(data);
+      const isNewMonth = getMonth(data.today) !== getMonth(get().today);
+      set({
+        ...data,
+        preferences: wasWiped ? DEFAULT_PREFERENCES : get().preferences,
+        monthView: wasWiped || isNewMonth ? DEFAULT_MONTH_VIEW : get().monthView,
+      });
     }
 
     function handleMinute() {

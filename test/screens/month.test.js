@@ -3,10 +3,13 @@ import { Modal } from "react-native";
 
 import { addVisit, createTestApp } from "../support/createTestApp";
 import {
+  arriveAtOffice,
   enterVisitTimes,
+  leaveOffice,
   press,
   renderApp,
   runAndSettle,
+  setClock,
   setSwitch,
   typeText,
 } from "../support/renderApp";
@@ -73,6 +76,13 @@ describe("grid", () => {
     expect(screen.getByLabelText("Mark as office days")).toBeDisabled();
   });
 
+  test("marking a hand-counted day as PTO stops counting it", async () => {
+    await renderMonthTab();
+    await press("Select days", /^Monday 15 March/, "Mark as office days");
+    await press("Select days", /^Monday 15 March/, "Mark as PTO");
+    expect(screen.getByLabelText("Monday 15 March, PTO")).toBeOnTheScreen();
+  });
+
   test("suggested days reach the target without counting as attended", async () => {
     await renderMonthTab({ policy: { value: 1 } });
     await press("Suggest days");
@@ -120,6 +130,23 @@ describe("Day Detail", () => {
     await enterVisitTimes("16:00", "19:00");
     expect(screen.getByRole("alert")).toHaveTextContent(expectedMessage);
     expect(screen.getByLabelText("End time")).toHaveDisplayValue("19:00");
+  });
+
+  test("a visit added before 09:00 starts with valid times", async () => {
+    const app = await renderMonthTab();
+    await setClock(app, "2027-03-18T08:10");
+    await press(/^Thursday 18 March/, "Add visit", "Save");
+    expect(screen.getByText("07:10–08:10 · Manual")).toBeOnTheScreen();
+  });
+
+  test("keeps an exit that arrives while the open visit is being edited", async () => {
+    const app = await renderMonthTab();
+    await arriveAtOffice(app, "2027-03-18T09:12");
+    await press(/^Thursday 18 March/, /^Edit visit/);
+    typeText("Start time", "08:30");
+    await leaveOffice(app, "2027-03-18T17:00");
+    await press("Save");
+    expect(screen.getByText("08:30–17:00 · Manual")).toBeOnTheScreen();
   });
 
   test("a double tap on Save saves once", async () => {

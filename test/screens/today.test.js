@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 
 import { fillPermissions } from "../../dev/createFakeDevice";
 import { createTestApp } from "../support/createTestApp";
@@ -65,6 +65,13 @@ describe("manual actions", () => {
     await press("I’m leaving");
     await returnToForeground(app);
     expect(screen.getByText("Not in office")).toBeOnTheScreen();
+  });
+
+  test("a double tap on leaving does not log the day", async () => {
+    await renderInOffice();
+    await runAndSettle(() => fireEvent.press(screen.getByLabelText("I’m leaving")));
+    await press("Log today manually");
+    expect(getRingLabel()).toMatch(/^14 days to go/);
   });
 
   test("a manual log can be undone", async () => {
@@ -163,6 +170,13 @@ describe("offers", () => {
       "Today tab",
     );
     expect(getRingLabel()).toMatch(/2 of 14 office days/);
+  });
+
+  test("Month follows the clock after earlier days were added", async () => {
+    const app = await renderOnboardedApp({ now: "2027-03-20T10:00" });
+    await press("Add earlier days", "Cancel");
+    await setClock(app, "2027-04-09T10:00");
+    expect(screen.getByText("April 2027")).toBeOnTheScreen();
   });
 
   test("the public holiday offer stays dismissed after a restart", async () => {

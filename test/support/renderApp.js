@@ -5,6 +5,7 @@ import App from "../../App";
 import { HOME_POSITION } from "../../dev/createFakeDevice";
 import { MAIN_OFFICE, createEmptyApp, createTestApp } from "./createTestApp";
 
+const PRESS_INTERVAL_MS = 1000;
 const SAFE_AREA_METRICS = {
   frame: { x: 0, y: 0, width: 390, height: 844 },
   insets: { top: 47, right: 0, bottom: 34, left: 0 },
@@ -36,8 +37,10 @@ export const renderOnboardedApp = async (options) => renderApp(await createTestA
 
 /** Presses the controls with these accessibility labels, in turn. */
 export async function press(...labels) {
-  for (const label of labels)
+  for (const label of labels) {
     await runAndSettle(() => fireEvent.press(screen.getByLabelText(label)));
+    await runAndSettle(() => jest.advanceTimersByTime(PRESS_INTERVAL_MS));
+  }
 }
 
 export function typeText(label, text) {

@@ -1,13 +1,15 @@
 import { useState } from "react";
 
 import useAction from "../../store/useAction";
-import { useServices } from "../../store/useAppStore";
+import { useDevice, useServices } from "../../store/useAppStore";
 import { formatFullDate } from "../../utils/formatDate";
 import { formatCount, formatList } from "../../utils/formatText";
 import Banner from "../ui/Banner";
 import Button from "../ui/Button";
 import Note from "../ui/Note";
 import Sheet from "../ui/Sheet";
+
+const RESTORED_TITLE = "Your data is restored";
 
 function describeCounts({ officeCount, visitCount, markedDayCount, holidayCount }) {
   const parts = [
@@ -22,14 +24,19 @@ function describeCounts({ officeCount, visitCount, markedDayCount, holidayCount 
 /** `backup` is the result of pickBackup. */
 export default function RestoreSheet({ backup, onClose }) {
   const services = useServices();
+  const { dialogs } = useDevice();
   const { runAction, isBusy } = useAction();
   const [isRestored, setIsRestored] = useState(false);
   const { records, exportedDate, backupCounts, currentCounts } = backup;
 
   async function restoreBackup() {
-    setIsRestored(
-      await runAction(() => services.restoreBackup(records), { title: "Couldn’t restore" }),
-    );
+    const hasSucceeded = await runAction(() => services.restoreBackup(records), {
+      title: "Couldn’t restore",
+    });
+    setIsRestored(hasSucceeded);
+    // During onboarding, the restore replaces this sheet with Today.
+    if (hasSucceeded && !currentCounts)
+      dialogs.alert({ title: RESTORED_TITLE, message: describeCounts(backupCounts) });
   }
 
   function renderFooter(close) {
@@ -54,7 +61,7 @@ export default function RestoreSheet({ backup, onClose }) {
         <Banner
           tone="success"
           icon="checkmark-circle"
-          title="Your data is restored"
+          title={RESTORED_TITLE}
           message={describeCounts(backupCounts)}
         />
       ) : (

@@ -22,7 +22,6 @@ function renderEntry(label, symbol) {
 }
 
 function renderSwatch(appearance) {
-  if (!appearance.icon) return null;
   return (
     <DaySwatch appearance={appearance} style={styles.swatch}>
       <Icon name={appearance.icon} size={11} color={appearance.color} />

@@ -46,10 +46,11 @@ export const DAY_APPEARANCES = {
   },
   open: { description: "working day", background: "transparent", color: "text", border: "border" },
   nonworking: {
-    label: "No box: non-working",
+    label: "Non-working",
     description: "non-working day",
     background: "transparent",
     color: "textMuted",
+    icon: "moon-outline",
   },
   selected: { background: "accent", color: "onAccent", icon: "checkmark" },
 };

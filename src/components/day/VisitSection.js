@@ -67,7 +67,7 @@ export default function VisitSection({ date, visits }) {
       {editor && (
         <VisitSheet
           date={editor.visit?.date ?? date}
-          visit={editor.visit}
+          visit={visits.find(({ id }) => id === editor.visit?.id) ?? editor.visit}
           onDelete={deleteEditedVisit}
           onClose={() => setEditor(null)}
         />

@@ -36,8 +36,15 @@ export default function VisitSheet({ date, visit, onDelete, deleteDialog, onClos
   const { values, errors, setFields } = form;
 
   function saveVisit() {
-    const times = resolveVisitTimes(values, visit, clock.getUtcOffsetMinutes);
-    services.saveVisit({ id: visit?.id, officeId: values.officeId, ...times });
+    const { start, end } = resolveVisitTimes(values, visit, clock.getUtcOffsetMinutes);
+    // An exit may have closed the visit since the form opened with no end.
+    const detectedEnd = visit?.needsReview ? null : visit?.end;
+    services.saveVisit({
+      id: visit?.id,
+      officeId: values.officeId,
+      start,
+      end: end ?? detectedEnd,
+    });
   }
 
   return (

@@ -36,33 +36,33 @@ export default function ImportHolidaysSheet({ calendar: { fileName, entries }, o
       form={form}
       onSave={importEntries}
       saveLabel={`Add ${formatCount(tickedEntries.length, "holiday")}`}
-      hasOwnList
       onClose={onClose}
-    >
-      <VirtualizedListCard
-        items={entries}
-        getKey={getEntryKey}
-        header={
-          <Banner
-            tone="accent"
-            icon="information-circle"
-            title="Keep only real days off"
-            message="Calendars often list days that people work."
-            action={toggleAllAction}
-          />
-        }
-        renderRow={(entry) => (
-          <ChoiceRow
-            role="checkbox"
-            title={entry.name}
-            subtitle={formatFullDate(entry.date)}
-            isChecked={!excludedKeys.has(getEntryKey(entry))}
-            onPress={() =>
-              setExcludedKeys(toggleItem(form.values.excludedKeys, getEntryKey(entry)))
-            }
-          />
-        )}
-      />
-    </FormSheet>
+      renderList={() => (
+        <VirtualizedListCard
+          items={entries}
+          getKey={getEntryKey}
+          header={
+            <Banner
+              tone="accent"
+              icon="information-circle"
+              title="Keep only real days off"
+              message="Calendars often list days that people work."
+              action={toggleAllAction}
+            />
+          }
+          renderRow={(entry) => (
+            <ChoiceRow
+              role="checkbox"
+              title={entry.name}
+              subtitle={formatFullDate(entry.date)}
+              isChecked={!excludedKeys.has(getEntryKey(entry))}
+              onPress={() =>
+                setExcludedKeys(toggleItem(form.values.excludedKeys, getEntryKey(entry)))
+              }
+            />
+          )}
+        />
+      )}
+    />
   );
 }

@@ -5,15 +5,18 @@ import { formatCount } from "../../utils/formatText";
 import ListRow from "../ui/ListRow";
 
 function describeForecast(
-  { month, target, remainingRequired },
+  { month, policy, target, remainingRequired },
   { plannedDates, reachDate, shortfall },
 ) {
   const plannedText = `${formatCount(plannedDates.length, "day")} planned, ${remainingRequired} needed in ${formatMonthName(month)}`;
+  // Beside a quarterly or rolling result, the target has to be named as the month's.
+  const goal =
+    policy.evaluationPeriod.type === "month" ? target : `${formatMonthName(month)}’s ${target}`;
   if (reachDate) {
     return {
       icon: "flag",
       tone: "success",
-      title: `You’ll reach ${target} on ${formatShortDate(reachDate)}`,
+      title: `You’ll reach ${goal} on ${formatShortDate(reachDate)}`,
       subtitle: plannedText,
     };
   }
@@ -21,7 +24,7 @@ function describeForecast(
     return {
       icon: "calendar",
       title: "No days planned yet",
-      subtitle: `Plan ${formatCount(shortfall, "day")} to see when you’ll reach ${target}.`,
+      subtitle: `Plan ${formatCount(shortfall, "day")} to see when you’ll reach ${goal}.`,
     };
   }
   return {

@@ -6,27 +6,30 @@ import { useServices, useToday } from "../../store/useAppStore";
 import { formatCount } from "../../utils/formatText";
 import Button from "../ui/Button";
 import Card from "../ui/Card";
+import LiveText from "../ui/LiveText";
+import Note from "../ui/Note";
 import Stack from "../ui/Stack";
-import Text from "../ui/Text";
 
 export default function SelectionBar({ selectedDates, onFinish }) {
   const services = useServices();
   const today = useToday();
   const { runAction, confirmAndRunAction } = useAction();
   const dayCount = formatCount(selectedDates.length, "day");
+  const hasFutureDate = selectedDates.some((date) => date > today);
+  const hasPastDate = selectedDates.some((date) => date < today);
   const actions = [
     {
       mark: "office",
       label: "Office",
       description: "Mark as office days",
-      isAllowed: selectedDates.every((date) => date <= today),
+      isAllowed: !hasFutureDate,
     },
     { mark: "pto", label: "PTO", description: "Mark as PTO", isAllowed: true },
     {
       mark: "planned",
       label: "Plan",
       description: "Mark as planned",
-      isAllowed: selectedDates.every((date) => date >= today),
+      isAllowed: !hasPastDate,
     },
     { mark: "clear", label: "Reset", description: "Reset the selected days", isAllowed: true },
   ];
@@ -48,9 +51,9 @@ export default function SelectionBar({ selectedDates, onFinish }) {
   return (
     <Card style={styles.bar}>
       <Stack isRow gap={8}>
-        <Text aria-live="polite" variant="bodyStrong" isCompact style={styles.count}>
+        <LiveText variant="bodyStrong" isCompact style={styles.count}>
           {selectedDates.length === 0 ? "Tap the days to mark" : `${dayCount} selected`}
-        </Text>
+        </LiveText>
         <Button isSmall variant="plain" label="Cancel" onPress={onFinish} style={styles.cancel} />
       </Stack>
       <Stack isRow isWrapping gap={6}>
@@ -67,6 +70,11 @@ export default function SelectionBar({ selectedDates, onFinish }) {
           />
         ))}
       </Stack>
+      {hasFutureDate && hasPastDate && (
+        <Note isCompact style={styles.note}>
+          Office is for past days and Plan for future ones.
+        </Note>
+      )}
     </Card>
   );
 }
@@ -74,6 +82,7 @@ export default function SelectionBar({ selectedDates, onFinish }) {
 const styles = StyleSheet.create({
   bar: { gap: 2, marginHorizontal: SCREEN_PADDING, marginVertical: 10, paddingTop: 4 },
   count: { flex: 1 },
+  note: { marginTop: 6 },
   cancel: { marginRight: -12 },
   action: { flexGrow: 1, paddingHorizontal: 8 },
 });

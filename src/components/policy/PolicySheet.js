@@ -5,10 +5,10 @@ import { formatCount } from "../../utils/formatText";
 import FormSheet from "../ui/FormSheet";
 import FormTextField from "../ui/FormTextField";
 import ListCard from "../ui/ListCard";
+import LiveText from "../ui/LiveText";
 import Section from "../ui/Section";
 import SegmentedControl from "../ui/SegmentedControl";
 import SwitchRow from "../ui/SwitchRow";
-import Text from "../ui/Text";
 import EvaluationFields from "./EvaluationFields";
 import PolicyFields from "./PolicyFields";
 import WeekdayPicker from "./WeekdayPicker";
@@ -22,7 +22,7 @@ const ROUNDING_OPTIONS = [
 
 function describeTargetChange({ month, target }, preview) {
   const subject = `${formatMonthName(month)}’s target`;
-  if (!preview) return `${subject} is now ${formatCount(target, "day")}`;
+  if (!preview) return `${subject} is currently ${formatCount(target, "day")}`;
   if (preview.target === target) return `${subject} stays at ${formatCount(target, "day")}`;
   return `${subject} goes from ${target} to ${formatCount(preview.target, "day")}`;
 }
@@ -40,9 +40,9 @@ export default function PolicySheet({ onClose }) {
       form={form}
       onSave={() => services.savePolicy(toPolicyInput(values))}
       summary={
-        <Text aria-live="polite" variant="bannerTitle" color="accent" isCentered isCompact>
+        <LiveText variant="bannerTitle" color="accent" isCentered isCompact>
           {describeTargetChange(summary, previewFormPolicy(services, values))}
-        </Text>
+        </LiveText>
       }
       onClose={onClose}
     >

@@ -65,7 +65,7 @@ export default function CalendarSyncSheet({ onClose }) {
       {hasCalendars && (
         <Section
           label="Calendar"
-          note="A calendar that syncs takes your visit times off this phone."
+          note="A calendar that syncs copies your visit times to its account."
         >
           <ListCard>
             {calendars.map(({ id, title, color, accountName }) => (

@@ -1,3 +1,4 @@
+import { useRef } from "react";
 import { StyleSheet } from "react-native";
 
 import { getElapsedMinutes } from "../../domain/moments";
@@ -13,6 +14,9 @@ import IconTile from "../ui/IconTile";
 import Note from "../ui/Note";
 import Stack from "../ui/Stack";
 import Text from "../ui/Text";
+
+// Each button is replaced by another, which the second half of a double tap would press.
+const DOUBLE_TAP_MS = 600;
 
 function describeToday(day, isInOffice, lastVisit) {
   if (day.forceCounted === true) return "Today is logged by hand";
@@ -36,8 +40,16 @@ export default function PresenceCard({ date, openVisit, lastVisit, onShowDay }) 
   const now = useAppStore((state) => state.now);
   const uses24HourClock = useAppStore((state) => state.uses24HourClock);
   const { day } = useLiveQuery("getDayDetail", date);
+  const lastPressMs = useRef(-Infinity);
+
+  function handlePress(action) {
+    if (performance.now() - lastPressMs.current < DOUBLE_TAP_MS) return;
+    lastPressMs.current = performance.now();
+    runAction(action);
+  }
+
   const setCounted = (forceCounted) =>
-    runAction(() => services.saveDayOverride({ date, forceCounted }));
+    handlePress(() => services.saveDayOverride({ date, forceCounted }));
   const todayNote = describeToday(day, openVisit !== null, lastVisit);
 
   return (
@@ -68,7 +80,7 @@ export default function PresenceCard({ date, openVisit, lastVisit, onShowDay }) 
             variant="tonal"
             icon="exit-outline"
             label="I’m leaving"
-            onPress={() => runAction(services.endOpenVisit)}
+            onPress={() => handlePress(services.endOpenVisit)}
           />
         )}
         {!day.isAttended && (

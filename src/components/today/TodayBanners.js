@@ -1,21 +1,13 @@
 import useAction from "../../store/useAction";
 import { useAppStore, useServices } from "../../store/useAppStore";
 import { formatRelativeDate } from "../../utils/formatDate";
-import { formatCount } from "../../utils/formatText";
 import { formatMomentTime } from "../../utils/formatTime";
 import { CALENDAR_NOTICES } from "../settings/calendarNotices";
 import { MANUAL_MODE_CAUSES } from "../settings/manualModeCauses";
 import Banner from "../ui/Banner";
+import UnreachableBanner from "./UnreachableBanner";
 
-function describeShortfall({ remainingRequired, remainingAvailable }) {
-  const daysLeft =
-    remainingAvailable === 0
-      ? "none are"
-      : `${remainingAvailable} ${remainingAvailable === 1 ? "is" : "are"}`;
-  return `You need ${formatCount(remainingRequired, "more day")} and ${daysLeft} left.`;
-}
-
-export default function TodayBanners({ overview, onReview, onFixDetection }) {
+export default function TodayBanners({ overview, onReview, onFixDetection, onAddEarlierDays }) {
   const { summary, flaggedVisit, day } = overview;
   const services = useServices();
   const { runAction } = useAction();
@@ -40,12 +32,7 @@ export default function TodayBanners({ overview, onReview, onFixDetection }) {
         />
       )}
       {!summary.isReachable && (
-        <Banner
-          tone="danger"
-          icon="alert-circle"
-          title="Target no longer reachable"
-          message={describeShortfall(summary)}
-        />
+        <UnreachableBanner overview={overview} onAddEarlierDays={onAddEarlierDays} />
       )}
       {cause && (
         <Banner

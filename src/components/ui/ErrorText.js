@@ -7,10 +7,9 @@ import Text from "./Text";
 
 export default function ErrorText({ message }) {
   useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message);
+    AccessibilityInfo.announceForAccessibility(message);
   }, [message]);
 
-  if (!message) return null;
   return (
     <Stack isRow gap={6}>
       <Icon name="alert-circle" size={16} color="danger" />

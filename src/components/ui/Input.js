@@ -2,12 +2,12 @@ import { useContext, useRef } from "react";
 import { TextInput } from "react-native";
 
 import useTheme from "../../store/useTheme";
-import { FocusedInputContext } from "./ScrollContent";
+import { ScrollRevealContext } from "./useScrollReveal";
 
 /** An unstyled TextInput that the enclosing ScrollContent keeps above the keyboard. */
 export default function Input({ onFocusChange, style, ...props }) {
   const { colors, isDark } = useTheme();
-  const setFocusedInput = useContext(FocusedInputContext);
+  const { setFocusedInput } = useContext(ScrollRevealContext);
   const input = useRef(null);
 
   function handleFocusChange(isFocused) {

@@ -23,42 +23,46 @@ export default function OptionSheet({ title, options, value, onChange, onClose }
   const searchText = normalizeSearchText(query);
   const matches = options.filter(({ label }) => normalizeSearchText(label).includes(searchText));
 
-  function selectOption(option) {
+  function selectOption(option, close) {
     onChange(option.value);
-    onClose();
+    close();
   }
 
   return (
-    <Sheet title={title} onClose={onClose} hasOwnList>
-      <VirtualizedListCard
-        items={matches}
-        getKey={(option) => String(option.value)}
-        header={
-          options.length > MAX_UNSEARCHABLE_COUNT ? (
-            <TextField
-              aria-label="Search"
-              placeholder="Search"
-              returnKeyType="search"
-              value={query}
-              onChangeText={setQuery}
+    <Sheet
+      title={title}
+      onClose={onClose}
+      renderList={(close) => (
+        <VirtualizedListCard
+          items={matches}
+          getKey={(option) => String(option.value)}
+          header={
+            options.length > MAX_UNSEARCHABLE_COUNT ? (
+              <TextField
+                aria-label="Search"
+                placeholder="Search"
+                returnKeyType="search"
+                value={query}
+                onChangeText={setQuery}
+              />
+            ) : null
+          }
+          empty={
+            <MessageCard
+              icon="search"
+              title="No matches"
+              message="Try another spelling, in English."
             />
-          ) : null
-        }
-        empty={
-          <MessageCard
-            icon="search"
-            title="No matches"
-            message="Try another spelling, in English."
-          />
-        }
-        renderRow={(option) => (
-          <ChoiceRow
-            title={option.label}
-            isChecked={option.value === value}
-            onPress={() => selectOption(option)}
-          />
-        )}
-      />
-    </Sheet>
+          }
+          renderRow={(option) => (
+            <ChoiceRow
+              title={option.label}
+              isChecked={option.value === value}
+              onPress={() => selectOption(option, close)}
+            />
+          )}
+        />
+      )}
+    />
   );
 }

@@ -1,5 +1,6 @@
 import { StyleSheet } from "react-native";
 
+import LiveText from "./LiveText";
 import Stack from "./Stack";
 import Text from "./Text";
 import useTextLayout from "./useTextLayout";
@@ -12,9 +13,9 @@ export default function ScreenTitle({ overline, title, trailing }) {
         <Text variant="overline" color="textMuted">
           {overline}
         </Text>
-        <Text role="heading" aria-live="polite" variant={isCrowded ? "heading" : "title"}>
+        <LiveText role="heading" variant={isCrowded ? "heading" : "title"}>
           {title}
-        </Text>
+        </LiveText>
       </Stack>
       {trailing}
     </Stack>

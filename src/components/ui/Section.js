@@ -1,6 +1,6 @@
 import { StyleSheet } from "react-native";
 
-import ErrorText from "./ErrorText";
+import FieldError from "./FieldError";
 import Note from "./Note";
 import Stack from "./Stack";
 import Text from "./Text";
@@ -18,7 +18,7 @@ export default function Section({ label, trailing, error, note, style, children 
         </Stack>
       )}
       {children}
-      <ErrorText message={error} />
+      {error && <FieldError message={error} />}
       {note && <Note>{note}</Note>}
     </Stack>
   );

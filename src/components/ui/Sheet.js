@@ -14,7 +14,7 @@ const DISMISS_DRAG_DISTANCE = 90;
  * A bottom sheet, open while it is mounted. `onClose` is called once it has slid away.
  * - `confirmClose` resolves with whether the user may dismiss it.
  * - `renderFooter(close)` stays above the keyboard.
- * - `hasOwnList` gives the full height to children that scroll by themselves.
+ * - `renderList(close)` replaces `children` with a full-height list that scrolls by itself.
  * A sheet opened from a sheet must be its descendant: iOS cannot present sibling Modals.
  */
 export default function Sheet({
@@ -23,7 +23,7 @@ export default function Sheet({
   onClose,
   confirmClose,
   renderFooter,
-  hasOwnList,
+  renderList,
   children,
 }) {
   const { colors } = useTheme();
@@ -69,7 +69,7 @@ export default function Sheet({
         />
         <Animated.View
           onAccessibilityEscape={requestClose}
-          style={[styles.panel, hasOwnList && styles.fullHeight, panelStyle]}
+          style={[styles.panel, renderList && styles.fullHeight, panelStyle]}
         >
           <SheetTitle
             title={title}
@@ -77,7 +77,7 @@ export default function Sheet({
             onClose={requestClose}
             dragProps={dragProps}
           />
-          {hasOwnList ? children : <ScrollContent>{children}</ScrollContent>}
+          {renderList ? renderList(close) : <ScrollContent>{children}</ScrollContent>}
           {renderFooter && (
             <View style={[styles.footer, { borderColor: colors.border }]}>
               {renderFooter(close)}

@@ -1,4 +1,4 @@
-import { Switch } from "react-native";
+import { StyleSheet, Switch } from "react-native";
 
 import { useDevice } from "../../store/useAppStore";
 import useTheme from "../../store/useTheme";
@@ -23,6 +23,7 @@ export default function SwitchRow({ value, onChange, disabled, ...rowProps }) {
           onValueChange={handleChange}
           disabled={disabled}
           hitSlop={10}
+          style={styles.switch}
           trackColor={{ false: colors.switchOff, true: colors.switchOn }}
           thumbColor={colors.thumb}
         />
@@ -30,3 +31,8 @@ export default function SwitchRow({ value, onChange, disabled, ...rowProps }) {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // On iOS, Switch aligns itself to the start of its row.
+  switch: { alignSelf: "center" },
+});

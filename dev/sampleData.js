@@ -7,7 +7,12 @@ import {
   listDates,
 } from "../src/domain/dates";
 import { getRegionId } from "../src/domain/geofence/events";
-import { formatTimestamp, getLocalDate, resolveLocalTime } from "../src/domain/moments";
+import {
+  createMoment,
+  formatTimestamp,
+  getLocalDate,
+  resolveLocalTime,
+} from "../src/domain/moments";
 
 export const SAMPLE_OFFICES = [
   { name: "King’s Cross", lat: 51.5353, lng: -0.1246, radiusM: 200 },
@@ -25,10 +30,7 @@ function isOfficeDay(day, index) {
 export async function loadSampleData({ services, device }) {
   const { clock } = device;
   const nowMs = clock.getNowMs();
-  const today = getLocalDate({
-    epochMs: nowMs,
-    utcOffsetMinutes: clock.getUtcOffsetMinutes(nowMs),
-  });
+  const today = getLocalDate(createMoment(nowMs, clock.getUtcOffsetMinutes));
   const startDate = getMonthStart(addMonths(getMonth(today), -6));
   const toMoment = (date, time) => resolveLocalTime(date, time, clock.getUtcOffsetMinutes);
 

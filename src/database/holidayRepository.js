@@ -30,7 +30,10 @@ export function createHolidayRepository(database) {
 
     remove: (id) => database.runSync("DELETE FROM Holiday WHERE id = ?", [id]),
 
-    removePublicFrom: (date) =>
-      database.runSync("DELETE FROM Holiday WHERE source = 'public' AND date >= ?", [date]),
+    removePublicOutside: (startDate, endDate) =>
+      database.runSync("DELETE FROM Holiday WHERE source = 'public' AND date NOT BETWEEN ? AND ?", [
+        startDate,
+        endDate,
+      ]),
   };
 }

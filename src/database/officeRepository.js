@@ -14,6 +14,11 @@ export function createOfficeRepository(database) {
       return row && toOffice(row);
     },
 
+    findFirst() {
+      const row = database.getFirstSync("SELECT * FROM Office ORDER BY id LIMIT 1");
+      return row && toOffice(row);
+    },
+
     insert: (office) => insertRow(database, "Office", office).lastInsertRowId,
 
     update: (id, changes) => updateRow(database, "Office", id, changes),

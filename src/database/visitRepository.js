@@ -1,16 +1,16 @@
 import { insertRow, updateRow } from "./statements";
 
-const toMoment = (epochMs, utcOffsetMinutes) =>
+const readMomentColumns = (epochMs, utcOffsetMinutes) =>
   epochMs === null ? null : { epochMs, utcOffsetMinutes };
 
 function toVisit(row) {
   return {
     id: row.id,
     officeId: row.officeId,
-    startMoment: toMoment(row.startMs, row.startOffsetMinutes),
-    endMoment: toMoment(row.endMs, row.endOffsetMinutes),
+    startMoment: readMomentColumns(row.startMs, row.startOffsetMinutes),
+    endMoment: readMomentColumns(row.endMs, row.endOffsetMinutes),
     endReason: row.endReason,
-    repeatedEnterMoment: toMoment(row.repeatedEnterMs, row.repeatedEnterOffsetMinutes),
+    repeatedEnterMoment: readMomentColumns(row.repeatedEnterMs, row.repeatedEnterOffsetMinutes),
     source: row.source,
     needsReview: row.needsReview === 1,
     deleted: row.deleted === 1,
@@ -73,8 +73,8 @@ export function createVisitRepository(database) {
           row.endMs === null
             ? selectVisit("id = ?", [row.id])
             : {
-                startMoment: toMoment(row.startMs, row.startOffsetMinutes),
-                endMoment: toMoment(row.endMs, row.endOffsetMinutes),
+                startMoment: readMomentColumns(row.startMs, row.startOffsetMinutes),
+                endMoment: readMomentColumns(row.endMs, row.endOffsetMinutes),
                 needsReview: row.needsReview === 1,
               },
         ),

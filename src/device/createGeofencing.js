@@ -1,14 +1,23 @@
 import { GeofencingEventType, GeofencingRegionState, startGeofencingAsync } from "expo-location";
 import * as TaskManager from "expo-task-manager";
+import { AppState } from "react-native";
 
 // The system persists this name. After a rename, events are lost until the app is next opened.
 const TASK_NAME = "office-geofencing";
 
-// startGeofencingAsync emits each region's current state as an ordinary enter or exit event.
+// startGeofencingAsync and a process start emit each region's current state as an ordinary event.
 const INITIAL_STATE_WINDOW_MS = 10_000;
 
 export default function createGeofencing() {
+  const startedAtMs = Date.now();
   let registeredAtMs = -Infinity;
+
+  function isInitialState(nowMs) {
+    // A background launch can be for a real transition; a launch by the user is not.
+    const isUserLaunch = ["active", "inactive"].includes(AppState.currentState);
+    const emittedAtMs = Math.max(registeredAtMs, isUserLaunch ? startedAtMs : -Infinity);
+    return nowMs - emittedAtMs <= INITIAL_STATE_WINDOW_MS;
+  }
 
   return {
     async registerRegions(regions) {
@@ -41,7 +50,7 @@ export default function createGeofencing() {
           regionId: data.region.identifier,
           type: data.eventType === GeofencingEventType.Enter ? "enter" : "exit",
           timestamp: new Date(nowMs).toISOString(),
-          isInitialState: nowMs - registeredAtMs <= INITIAL_STATE_WINDOW_MS,
+          isInitialState: isInitialState(nowMs),
         });
       });
     },

@@ -16,7 +16,7 @@ const MAX_VISIT_MS = 2 * DAY_MS + HOUR_MS;
 
 const omitId = ({ id, ...fields }) => fields;
 const toTimestamp = (moment) => moment && formatTimestamp(moment);
-const toMoment = (timestamp) => parseTimestamp(timestamp, () => 0);
+const parseStoredTimestamp = (timestamp) => parseTimestamp(timestamp, () => 0);
 
 /** Only an open visit uses its repeated enter, and an edit can move the start past it. */
 function findRepeatedEnter({ startMoment, endMoment, repeatedEnterMoment }) {
@@ -115,7 +115,9 @@ function parseVisit(
   { id, officeId, start, end, repeatedEnter, source, needsReview, createdAt },
   officeIds,
 ) {
-  const [startMoment, endMoment, repeatedEnterMoment] = [start, end, repeatedEnter].map(toMoment);
+  const [startMoment, endMoment, repeatedEnterMoment] = [start, end, repeatedEnter].map(
+    parseStoredTimestamp,
+  );
   if (!officeIds.has(officeId)) throw createDamageError(`visit ${id} belongs to no office.`);
   for (const moment of [endMoment, repeatedEnterMoment].filter(Boolean)) {
     const durationMs = moment.epochMs - startMoment.epochMs;
@@ -150,7 +152,7 @@ export function parseBackup(text) {
   }
   const officeIds = new Set(document.offices.map(({ id }) => id));
   return {
-    exportedMoment: toMoment(document.exportedAt),
+    exportedMoment: parseStoredTimestamp(document.exportedAt),
     settings: document.settings,
     policies: validateItems(document.policies, "policies", validatePolicy),
     offices: validateItems(document.offices, "offices", validateOffice),

@@ -2,6 +2,7 @@ import { groupByKey } from "./collections";
 import { MINUTE_MS, getMonth, getWeekday } from "./dates";
 import { projectVisits } from "./geofence/closing";
 import { getLocalDate } from "./moments";
+import { getWeeklyRate } from "./target";
 import { calculateUnionMs, getVisitStartBounds, splitVisitByDate } from "./visits";
 
 export const DAY_TYPES = ["working", "holiday", "pto", "nonworking"];
@@ -37,6 +38,7 @@ function buildDay(date, { policy, override, holidayName, durationMs }) {
     durationMs,
     minutes,
     minMinutes: policy.minMinutes,
+    weeklyRate: getWeeklyRate(policy),
     forceCounted: override.forceCounted,
     planned: override.planned,
     isAttended: override.forceCounted ?? minutes >= policy.minMinutes,

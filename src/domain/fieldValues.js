@@ -1,7 +1,7 @@
 import { ValidationError } from "./ValidationError";
 import { countDates, isSupportedDate } from "./dates";
 
-export const MAX_NAME_LENGTH = 40;
+const MAX_NAME_LENGTH = 40;
 const MAX_RANGE_DAY_COUNT = 366;
 
 /** Reads a number, or one as typed ("2.5", "2,5", " −0.12 "). Anything else gives NaN. */

@@ -8,6 +8,10 @@ const TIMESTAMP_PATTERN =
 
 const toWallClockMs = (moment) => moment.epochMs + moment.utcOffsetMinutes * MINUTE_MS;
 
+export function createMoment(epochMs, getUtcOffsetMinutes) {
+  return { epochMs, utcOffsetMinutes: getUtcOffsetMinutes(epochMs) };
+}
+
 /**
  * Returns the moment of an ISO 8601 timestamp, or null if it is malformed. A numeric offset is
  * kept; for a "Z" timestamp the offset is `getUtcOffsetMinutes(epochMs)`.
@@ -18,7 +22,7 @@ export function parseTimestamp(timestamp, getUtcOffsetMinutes) {
   const [, date, sign, hours, minutes] = match;
   const epochMs = Date.parse(timestamp);
   if (!isValidDate(date) || Number.isNaN(epochMs)) return null;
-  if (!sign) return { epochMs, utcOffsetMinutes: getUtcOffsetMinutes(epochMs) };
+  if (!sign) return createMoment(epochMs, getUtcOffsetMinutes);
   const magnitude = Number(hours) * 60 + Number(minutes);
   return { epochMs, utcOffsetMinutes: sign === "+" ? magnitude : -magnitude };
 }
@@ -56,7 +60,7 @@ export function resolveLocalTime(date, time, getUtcOffsetMinutes) {
   const wallClockMs = toUtcMidnightMs(date) + minuteOfDay * MINUTE_MS;
   const candidates = [wallClockMs - DAY_MS, wallClockMs + DAY_MS].map((probeMs) => {
     const epochMs = wallClockMs - getUtcOffsetMinutes(probeMs) * MINUTE_MS;
-    return { epochMs, utcOffsetMinutes: getUtcOffsetMinutes(epochMs) };
+    return createMoment(epochMs, getUtcOffsetMinutes);
   });
   return candidates.find((moment) => toWallClockMs(moment) === wallClockMs) ?? candidates[0];
 }

@@ -15,6 +15,12 @@ export function forecastPlan({ days, remainingRequired }) {
   };
 }
 
+export function listPlannableDays(days, today) {
+  return listRemainingDays(days, today).filter(
+    (day) => !isPlannedDay(day) && day.forceCounted !== false,
+  );
+}
+
 /** Returns the number of attended days on each weekday, indexed by weekday. */
 export function countAttendanceByWeekday(days) {
   const counts = [0, 0, 0, 0, 0, 0, 0];
@@ -38,9 +44,7 @@ export function suggestPlanDates(summary, { today, firstWeekday, attendanceByWee
       workingDayCount: countMatches(weekDays, isWorkingDay),
       officeDayCount: countMatches(weekDays, (day) => day.isAttended || isPlannedDay(day)),
     };
-    return listRemainingDays(weekDays, today)
-      .filter((day) => !isPlannedDay(day) && day.forceCounted !== false)
-      .map((day) => ({ day, week }));
+    return listPlannableDays(weekDays, today).map((day) => ({ day, week }));
   });
   const getLoad = (week) => week.officeDayCount / week.workingDayCount;
   const compareCandidates = (first, second) =>

@@ -1,13 +1,17 @@
 import { countMatches, sumBy } from "./collections";
 import { isAttendedDay, isWorkingDay, listRemainingDays } from "./days";
 import { createFraction, roundFraction } from "./fractions";
-import { calculateRawTarget } from "./target";
+import { RATE_SCALE, getWeeklyRate } from "./target";
 
 const WEEK_LENGTH = 7;
+// The least number that every workday count from 1 to 7 divides.
+const COMMON_DENOMINATOR = 420;
 
-function summarizeWeek(days, firstTrackedDate) {
+function summarizeWeek(days, policy, firstTrackedDate) {
   return {
     startDate: days[0].date,
+    // A week keeps the rate of the policy under which it ended, if that policy had one.
+    weeklyRate: days.at(-1).weeklyRate ?? getWeeklyRate(policy),
     attended: countMatches(days, isAttendedDay),
     available: countMatches(days, isWorkingDay),
     workdayCount: countMatches(days, (day) => day.isWorkday),
@@ -17,18 +21,17 @@ function summarizeWeek(days, firstTrackedDate) {
   };
 }
 
-/** Returns the weekly rate times `countedWeekCount`, unrounded. */
-function calculateWindowTarget(weeks, countedWeekCount, policy) {
-  const { weekCount, bestWeekCount } = policy.evaluationPeriod;
-  const available = countedWeekCount * policy.workdays.length;
-  const fullTarget = calculateRawTarget(policy, { available });
+/** Returns the sum of the counted weeks' rates, unrounded. */
+function calculateWindowTarget(countedWeeks, { weekCount, bestWeekCount }) {
   // Dropped weeks are the employer's allowance for leave, so leave lowers the target only
   // when no week is dropped.
-  if (bestWeekCount < weekCount) return fullTarget;
-  // Each week is measured against its own workweek, which an earlier policy may have set.
+  const getShare = ({ available, workdayCount }) =>
+    bestWeekCount < weekCount
+      ? COMMON_DENOMINATOR
+      : (available * COMMON_DENOMINATOR) / Math.max(1, workdayCount);
   return createFraction(
-    fullTarget.numerator * sumBy(weeks, (week) => week.available),
-    fullTarget.denominator * sumBy(weeks, (week) => week.workdayCount),
+    sumBy(countedWeeks, (week) => week.weeklyRate * getShare(week)),
+    RATE_SCALE * COMMON_DENOMINATOR,
   );
 }
 
@@ -40,7 +43,7 @@ function evaluateWindow(weeks, policy) {
     .reverse()
     .sort((first, second) => second.attended - first.attended)
     .slice(0, countedWeekCount);
-  const rawTarget = calculateWindowTarget(weeks, countedWeekCount, policy);
+  const rawTarget = calculateWindowTarget(countedWeeks, policy.evaluationPeriod);
   const target = roundFraction(rawTarget, policy.rounding);
   const attended = sumBy(countedWeeks, (week) => week.attended);
   return { target, attended, met: attended >= target, countedWeeks };
@@ -61,7 +64,7 @@ function calculateDaysNeeded(completedWeeks, currentWeek, policy) {
 export function evaluateRollingWeeks(days, policy, { today, firstTrackedDate }) {
   const allWeeks = [];
   for (let index = 0; index < days.length; index += WEEK_LENGTH) {
-    allWeeks.push(summarizeWeek(days.slice(index, index + WEEK_LENGTH), firstTrackedDate));
+    allWeeks.push(summarizeWeek(days.slice(index, index + WEEK_LENGTH), policy, firstTrackedDate));
   }
   const currentWeek = allWeeks.pop();
   const firstTrackedIndex = allWeeks.findIndex((week) => week.isTracked);

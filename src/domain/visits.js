@@ -2,7 +2,7 @@ import { ValidationError } from "./ValidationError";
 import { DAY_MS, HOUR_MS, MINUTE_MS, addDays, toUtcMidnightMs } from "./dates";
 import { addMilliseconds, getLocalDate } from "./moments";
 
-export const MAX_OPEN_VISIT_HOURS = 16;
+const MAX_OPEN_VISIT_HOURS = 16;
 export const MAX_OPEN_VISIT_MS = MAX_OPEN_VISIT_HOURS * HOUR_MS;
 
 /** Returns an open, detected visit that has not been stored yet, with `fields` applied. */

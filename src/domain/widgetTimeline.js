@@ -4,13 +4,9 @@ import { splitIntoRuns } from "./collections";
 import { MINUTE_MS, addDays, getMonth, getMonthStart } from "./dates";
 import { buildDays } from "./days";
 import { MAX_UNREVIEWED_OVERNIGHT_MS, applyTimeLimits } from "./geofence/closing";
-import { addMilliseconds, getLocalDate, resolveLocalTime } from "./moments";
+import { addMilliseconds, createMoment, getLocalDate, resolveLocalTime } from "./moments";
 import { summarizeMonthAt } from "./monthSummary";
 import { MAX_OPEN_VISIT_MS, findOpenVisit } from "./visits";
-
-function toMoment(epochMs, getUtcOffsetMinutes) {
-  return { epochMs, utcOffsetMinutes: getUtcOffsetMinutes(epochMs) };
-}
 
 function findOpenVisitAt(records, moment) {
   return findOpenVisit(applyTimeLimits({ visits: records.visits, presence: [] }, moment).visits);
@@ -51,7 +47,7 @@ function listChangeTimes(records, now, getUtcOffsetMinutes) {
   );
   // Each boundary can change the minutes that the open visit gives its day.
   const countingTimes = boundaryTimes
-    .map((epochMs) => findCountingMoment(records, toMoment(epochMs, getUtcOffsetMinutes)))
+    .map((epochMs) => findCountingMoment(records, createMoment(epochMs, getUtcOffsetMinutes)))
     .filter(Boolean)
     .map(({ epochMs }) => epochMs);
   return [...new Set([...boundaryTimes, ...countingTimes])].sort((first, second) => first - second);
@@ -71,7 +67,7 @@ function isSameState(first, second) {
  */
 export function buildWidgetTimeline(records, now, getUtcOffsetMinutes) {
   const entries = listChangeTimes(records, now, getUtcOffsetMinutes).map((epochMs) => {
-    const moment = toMoment(epochMs, getUtcOffsetMinutes);
+    const moment = createMoment(epochMs, getUtcOffsetMinutes);
     const summary = summarizeMonthAt(records, getMonth(getLocalDate(moment)), moment);
     return { moment, summary, openVisit: findOpenVisitAt(records, moment) ?? null };
   });

@@ -2,7 +2,7 @@ import { parseBackup, serializeBackup } from "../domain/backupFile";
 import { countMatches } from "../domain/collections";
 import { getLocalDate } from "../domain/moments";
 import { findOpenVisit } from "../domain/visits";
-import { requestPermissions } from "./deviceStatus";
+import { refreshDeviceStatus, requestPermissions } from "./deviceStatus";
 import { pickTextFile } from "./pickTextFile";
 import { extendPublicHolidays } from "./publicHolidayStorage";
 import { runIsolated } from "./taskQueue";
@@ -85,5 +85,6 @@ export async function restoreBackup(context, records) {
     commitChange(context, () => replaceAllRecords(context, records));
     await runIsolated("Notification removal", () => context.device.notifications.cancelAll());
   });
+  await refreshDeviceStatus(context, { haveOfficesChanged: true });
   await requestPermissions(context);
 }

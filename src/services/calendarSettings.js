@@ -2,7 +2,7 @@ import { ValidationError } from "../domain/ValidationError";
 import { getMonthStart } from "../domain/dates";
 import { getLocalDate } from "../domain/moments";
 import { getVisitStartBounds } from "../domain/visits";
-import { linkExistingEvents } from "./sync/calendarEvents";
+import { linkEvents, listOwnEvents } from "./sync/calendarEvents";
 import { commitChange } from "./transactions";
 
 /** Asks for access if needed. Returns the writable calendars, or null if access is denied. */
@@ -36,7 +36,7 @@ export async function enableCalendarSync(context, calendarId) {
   if (!calendar) throw new ValidationError("calendarId", "That calendar no longer exists.");
 
   await context.syncQueue.enqueue(async () => {
-    await linkExistingEvents(context, calendars);
+    linkEvents(context, await listOwnEvents(context, calendars));
     commitChange(context, () => {
       markVisitsPending(context, calendarId);
       context.repositories.settings.update({

@@ -1,6 +1,6 @@
 import { openRepositories } from "../database";
 import { getMonth } from "../domain/dates";
-import { getLocalDate } from "../domain/moments";
+import { createMoment, getLocalDate } from "../domain/moments";
 import { CALENDAR_TIMEOUT_MS, DEFAULT_TIMEOUT_MS, addTimeouts } from "./deviceTimeouts";
 import { createTaskQueue } from "./taskQueue";
 
@@ -8,8 +8,7 @@ import { createTaskQueue } from "./taskQueue";
 export function createContext({ database, device }) {
   const listeners = new Set();
   const getUtcOffsetMinutes = (epochMs) => device.clock.getUtcOffsetMinutes(epochMs);
-  const getMomentAt = (epochMs) => ({ epochMs, utcOffsetMinutes: getUtcOffsetMinutes(epochMs) });
-  const getNow = () => getMomentAt(device.clock.getNowMs());
+  const getNow = () => createMoment(device.clock.getNowMs(), getUtcOffsetMinutes);
   const getToday = () => getLocalDate(getNow());
 
   return {
@@ -26,7 +25,7 @@ export function createContext({ database, device }) {
     repositories: openRepositories(database),
 
     getUtcOffsetMinutes,
-    getMomentAt,
+
     getNow,
     getToday,
     getCurrentMonth: () => getMonth(getToday()),

@@ -1,14 +1,18 @@
 import { ValidationError } from "../domain/ValidationError";
 import { refreshDeviceStatus } from "./deviceStatus";
 import { scheduleSync } from "./sync";
-import { linkExistingEvents } from "./sync/calendarEvents";
+import { linkEvents, listOwnEvents } from "./sync/calendarEvents";
 import { runIsolated } from "./taskQueue";
 
 async function removeCalendarEvents(context) {
   const { calendar } = context.device;
   const { calendarLinks } = context.repositories;
-  await linkExistingEvents(context, await calendar.listWritableCalendars());
-  for (const { visitId, calendarEventId } of calendarLinks.listLinks()) {
+  const events = await listOwnEvents(context, await calendar.listWritableCalendars());
+  linkEvents(context, events);
+  const links = calendarLinks.listLinks();
+  const linkedIds = new Set(links.map(({ calendarEventId }) => calendarEventId));
+  for (const { id } of events) if (!linkedIds.has(id)) await calendar.deleteEvent(id);
+  for (const { visitId, calendarEventId } of links) {
     await calendar.deleteEvent(calendarEventId);
     // Pending, so that the event comes back if the deletion is abandoned.
     calendarLinks.update(visitId, {
@@ -19,9 +23,11 @@ async function removeCalendarEvents(context) {
   }
 }
 
-async function deleteEverything(context, keepCalendarEvents) {
+async function clearAllStores(context, keepCalendarEvents) {
   const { repositories, device } = context;
-  await runIsolated("Region removal", () => device.geofencing.unregisterRegions());
+  const areRegionsRemoved = await runIsolated("Region removal", () =>
+    device.geofencing.unregisterRegions(),
+  );
   if (repositories.settings.get().calendarSyncOn && !keepCalendarEvents) {
     if (!(await runIsolated("Calendar event removal", () => removeCalendarEvents(context)))) {
       throw new ValidationError(
@@ -40,7 +46,7 @@ async function deleteEverything(context, keepCalendarEvents) {
     runIsolated("Preference removal", () => device.preferences.clear()),
     runIsolated("File removal", () => device.files.deleteExportedFiles()),
   ]);
-  return { isComplete: results.every(Boolean) };
+  return { isComplete: areRegionsRemoved && results.every(Boolean) };
 }
 
 /**
@@ -49,7 +55,7 @@ async function deleteEverything(context, keepCalendarEvents) {
  */
 export async function deleteAllData(context, { keepCalendarEvents = false } = {}) {
   try {
-    return await context.syncQueue.enqueue(() => deleteEverything(context, keepCalendarEvents));
+    return await context.syncQueue.enqueue(() => clearAllStores(context, keepCalendarEvents));
   } finally {
     // Restores the regions and events if the data was kept.
     refreshDeviceStatus(context);

@@ -5,11 +5,11 @@ import { getRegionId } from "../domain/geofence/events";
 import { runIsolated } from "./taskQueue";
 
 /** Returns the cause of manual mode, or null once the regions are registered. */
-async function updateRegions({ device, repositories }, access) {
+async function updateRegions({ device, repositories }, access, haveOfficesChanged) {
   const offices = repositories.offices.listActive();
   const cause = findManualModeCause(access, offices.length);
-  // With location services off the regions stay, since iOS resumes them by itself.
-  if (cause === "no_office") {
+  // Regions that are still right stay in manual mode, since iOS resumes them by itself.
+  if (cause === "no_office" || (cause && haveOfficesChanged)) {
     await runIsolated("Region removal", () => device.geofencing.unregisterRegions());
   }
   if (cause) return cause;
@@ -27,12 +27,12 @@ async function updateRegions({ device, repositories }, access) {
 }
 
 /** Registering emits events, so this runs only for the UI and never on a background launch. */
-export function refreshDeviceStatus(context) {
+export function refreshDeviceStatus(context, { haveOfficesChanged = false } = {}) {
   const { location, notifications } = context.device;
   return context.regionQueue.enqueue(() =>
     runIsolated("Device status refresh", async () => {
       const access = await location.getAccess();
-      const manualModeCause = await updateRegions(context, access);
+      const manualModeCause = await updateRegions(context, access, haveOfficesChanged);
       const notificationPermission = await notifications
         .getPermission()
         .catch(() => "undetermined");

@@ -6,7 +6,7 @@ import { parseHolidayCalendar } from "../domain/parseHolidayCalendar";
 import { listCountries, listPublicHolidays } from "../domain/publicHolidays";
 import { formatMonthAndYear } from "../utils/formatDate";
 import { pickTextFile } from "./pickTextFile";
-import { addPublicHolidays, loadHolidayTable } from "./publicHolidayStorage";
+import { loadHolidayTable, replacePublicHolidays } from "./publicHolidayStorage";
 import { commitChange } from "./transactions";
 
 const MAX_CALENDAR_SIZE_MB = 5;
@@ -43,19 +43,13 @@ export function savePublicHolidays(context, { countryCode, regionCode = null, ex
   if (!hasRegion && (regionCode !== null || country.isRegionRequired)) {
     throw new ValidationError("regionCode", "Choose a region: holidays differ between them.");
   }
-  commitChange(context, () => {
-    const { startDate } = getHolidayRange(context);
-    const removedDates = listRemovedDates(context, countryCode);
-    context.repositories.holidays.removePublicFrom(startDate);
-    addPublicHolidays(context, { countryCode, regionCode, excludedKeys, removedDates }, startDate);
-  });
+  const removedDates = listRemovedDates(context, countryCode);
+  const selection = { countryCode, regionCode, excludedKeys, removedDates };
+  commitChange(context, () => replacePublicHolidays(context, selection));
 }
 
 export function removePublicHolidays(context) {
-  commitChange(context, () => {
-    context.repositories.holidays.removePublicFrom(getHolidayRange(context).startDate);
-    context.repositories.settings.update({ publicHolidays: null });
-  });
+  commitChange(context, () => replacePublicHolidays(context, null));
 }
 
 /** Returns `{ fileName, entries }` for the user to review, or null if the picker was cancelled. */

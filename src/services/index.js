@@ -26,7 +26,7 @@ import { deleteOffice, listOffices, saveOffice } from "./offices";
 import { completeOnboarding } from "./onboarding";
 import { getDayDetail, getMonthOverview, getSettingsOverview, getTodayOverview } from "./overviews";
 import { clearPlan, planSuggestedDays } from "./plans";
-import { getCurrentPolicy, previewPolicy, savePolicy } from "./policies";
+import { previewPolicy, savePolicy } from "./policies";
 import { loadMonthSummary } from "./records";
 import { getSettings, saveNotificationSettings } from "./settings";
 import { completeSnapshots } from "./snapshots";
@@ -64,7 +64,7 @@ const OTHER_USE_CASES = {
   dismissCalendarNotice,
   enableCalendarSync,
   endOpenVisit,
-  getCurrentPolicy,
+
   getDeviceStatus,
   getSettings,
   handleForeground,

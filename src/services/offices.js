@@ -32,7 +32,7 @@ export function saveOffice(context, input) {
   const id = commitChange(context, () =>
     input.id ? updateOffice(context, input.id, office) : insertOffice(context, office),
   );
-  refreshDeviceStatus(context);
+  refreshDeviceStatus(context, { haveOfficesChanged: true });
   return context.repositories.offices.find(id);
 }
 
@@ -42,5 +42,5 @@ export function deleteOffice(context, officeId) {
     updateDetectionState(context, now, (state) => leaveOffice(state, officeId, now, "user"));
     context.repositories.offices.update(officeId, { active: false });
   });
-  refreshDeviceStatus(context);
+  refreshDeviceStatus(context, { haveOfficesChanged: true });
 }

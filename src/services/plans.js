@@ -4,13 +4,13 @@ import { writeOverrides } from "./dayOverrides";
 import { loadDays, loadMonthSummary } from "./records";
 import { commitChange } from "./transactions";
 
-const HABIT_DAY_COUNT = 12 * 7;
+const LOOKBACK_DAY_COUNT = 12 * 7;
 
 /** Plans the days that `month` is short, and returns their dates. */
 export function planSuggestedDays(context, month) {
   return commitChange(context, () => {
     const today = context.getToday();
-    const recentDays = loadDays(context, addDays(today, 1 - HABIT_DAY_COUNT), today);
+    const recentDays = loadDays(context, addDays(today, 1 - LOOKBACK_DAY_COUNT), today);
     const dates = suggestPlanDates(loadMonthSummary(context, month), {
       today,
       firstWeekday: context.device.locale.getFirstWeekday(),

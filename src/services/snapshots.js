@@ -2,13 +2,24 @@
 
 import { sumBy } from "../domain/collections";
 import { addMonths, getMonth } from "../domain/dates";
-import { findFirstTrackedDate, loadMonthSummaries } from "./records";
+import { getLocalDate } from "../domain/moments";
+import { summarizeMonths } from "../domain/monthSummary";
+import { findFirstTrackedDate, loadMonthRecords } from "./records";
 
 function storeSnapshots(context, firstMonth, lastMonth) {
   if (firstMonth > lastMonth) return;
-  for (const summary of loadMonthSummaries(context, firstMonth, lastMonth)) {
+  const records = loadMonthRecords(context, firstMonth, lastMonth);
+  // The length of a flagged visit is unknown, so its date stays out of the average.
+  const flaggedDates = new Set(
+    records.visits
+      .filter((visit) => visit.needsReview)
+      .map((visit) => getLocalDate(visit.startMoment)),
+  );
+  for (const summary of summarizeMonths(records, context.getNow())) {
     const { month, policy, available, target, attended, met, rawTarget, days } = summary;
-    const timedDays = days.filter((day) => day.isAttended && day.minutes > 0);
+    const timedDays = days.filter(
+      (day) => day.isAttended && day.minutes > 0 && !flaggedDates.has(day.date),
+    );
     context.repositories.snapshots.save({
       month,
       policyId: policy.id,

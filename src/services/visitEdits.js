@@ -1,7 +1,7 @@
 import { ValidationError } from "../domain/ValidationError";
 import { DAY_MS } from "../domain/dates";
 import { applyTimeLimits, closeOpenVisit, renewPresence } from "../domain/geofence/closing";
-import { endStay } from "../domain/geofence/switching";
+import { mergeAndCloseOpenVisit } from "../domain/geofence/switching";
 import { parseTimestamp } from "../domain/moments";
 import {
   createVisit,
@@ -73,7 +73,7 @@ function buildEditedVisit(context, { id, officeId, start, end }) {
 }
 
 /** Until the date of `moment` ends, a repeated enter does not undo the user's change. */
-function holdPresence({ repositories: { presence } }, moment) {
+function renewStoredPresence({ repositories: { presence } }, moment) {
   presence.replaceAll(renewPresence(presence.listAll(), moment));
 }
 
@@ -85,7 +85,7 @@ export function saveVisit(context, input) {
     validateVisitTimes(visit, context.getNow());
     validateNoOverlap(context, visit);
     const endsOpenVisit = visit.endMoment && visit.id === visits.findOpen()?.id;
-    if (endsOpenVisit) holdPresence(context, visit.endMoment);
+    if (endsOpenVisit) renewStoredPresence(context, visit.endMoment);
     return writeVisit(context, visit);
   });
   return describeVisit(context, visits.find(id));
@@ -96,7 +96,7 @@ export function deleteVisit(context, visitId) {
   commitChange(context, () => {
     const visit = context.repositories.visits.find(visitId);
     if (!visit || visit.deleted) return;
-    if (isOpenVisit(visit)) holdPresence(context, context.getNow());
+    if (isOpenVisit(visit)) renewStoredPresence(context, context.getNow());
     writeVisit(context, { ...visit, deleted: true });
   });
 }
@@ -127,6 +127,6 @@ export function restoreVisit(context, visitId) {
 export function endOpenVisit(context) {
   const now = context.getNow();
   commitChange(context, () =>
-    updateDetectionState(context, now, (state) => endStay(state, now, "user")),
+    updateDetectionState(context, now, (state) => mergeAndCloseOpenVisit(state, now, "user")),
   );
 }

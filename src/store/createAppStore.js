@@ -2,7 +2,7 @@ import { createStore } from "zustand/vanilla";
 
 import { toggleItem } from "../domain/collections";
 import { getMonth } from "../domain/dates";
-import { getLocalDate } from "../domain/moments";
+import { createMoment, getLocalDate } from "../domain/moments";
 
 const DEFAULT_PREFERENCES = {
   appearance: "system",
@@ -14,8 +14,7 @@ const DEFAULT_PREFERENCES = {
 const DEFAULT_MONTH_VIEW = { month: null, selectedDates: null };
 
 function readClock({ clock }) {
-  const epochMs = clock.getNowMs();
-  const now = { epochMs, utcOffsetMinutes: clock.getUtcOffsetMinutes(epochMs) };
+  const now = createMoment(clock.getNowMs(), clock.getUtcOffsetMinutes);
   return { now, today: getLocalDate(now) };
 }
 
@@ -66,7 +65,7 @@ export function createAppStore({ services, device }) {
       else reloadData();
     }
 
-    async function activate() {
+    async function refreshFromDevice() {
       services.handleForeground();
       set({ isReduceMotionEnabled: await device.system.isReduceMotionEnabled() });
     }
@@ -86,10 +85,10 @@ export function createAppStore({ services, device }) {
           device.clock.subscribe(handleMinute),
           device.system.subscribeToForeground(() => {
             reloadData();
-            activate();
+            refreshFromDevice();
           }),
         ];
-        activate();
+        refreshFromDevice();
         readPreferences(device).then((preferences) => set({ preferences }));
         return () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
       },

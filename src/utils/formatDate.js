@@ -24,7 +24,7 @@ export const formatFullDate = (date) => formatWithPattern(date, "EEE d MMM yyyy"
 export const formatMonthName = (month) => formatWithPattern(month, "MMMM");
 
 /** "Mar" */
-export const formatShortMonthName = (month) => formatWithPattern(month, "MMM");
+const formatShortMonthName = (month) => formatWithPattern(month, "MMM");
 
 /** "March 2027" */
 export const formatMonthAndYear = (month) => formatWithPattern(month, "MMMM yyyy");

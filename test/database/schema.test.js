@@ -2,8 +2,8 @@ import { openMemoryDatabase } from "../../dev/openMemoryDatabase";
 import { openRepositories } from "../../src/database";
 import { MIGRATIONS } from "../../src/database/migrations";
 import { UnsupportedSchemaError } from "../../src/database/schema";
-import { createLondonApp, readAllRows, setToday } from "../support/createLondonApp";
-import { addVisit, sendEvent } from "../support/createTestApp";
+import { createLondonApp, setToday } from "../support/createLondonApp";
+import { addVisit, sendEvent, readAllRows } from "../support/createTestApp";
 
 const getVersion = (database) => database.getFirstSync("PRAGMA user_version").user_version;
 

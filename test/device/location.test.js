@@ -1,5 +1,6 @@
 import * as Location from "expo-location";
 import * as TaskManager from "expo-task-manager";
+import { AppState } from "react-native";
 
 import createGeofencing from "../../src/device/createGeofencing";
 import * as location from "../../src/device/location";
@@ -110,6 +111,7 @@ describe("geofencing", () => {
 
   beforeEach(() => {
     jest.useFakeTimers({ now: Date.parse(NOW) });
+    AppState.currentState = "background";
     geofencing = createGeofencing();
     geofencing.setEventHandler(handler);
     [taskName, runTask] = TaskManager.defineTask.mock.lastCall;
@@ -174,6 +176,20 @@ describe("geofencing", () => {
 
     expect(handler).toHaveBeenCalledWith(expect.objectContaining({ isInitialState: true }));
   });
+
+  test.each([
+    [10_000, true],
+    [10_001, false],
+  ])(
+    "%i ms after a launch by the user, sets isInitialState to %s",
+    async (elapsedMs, isInitialState) => {
+      AppState.currentState = "active";
+      jest.advanceTimersByTime(elapsedMs);
+      await runTask(EXIT);
+
+      expect(handler).toHaveBeenCalledWith(expect.objectContaining({ isInitialState }));
+    },
+  );
 
   test("ignores an exit to the unknown state", async () => {
     await runTask({ data: { eventType: 2, region: { identifier: "office-3", state: 0 } } });

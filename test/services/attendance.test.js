@@ -185,3 +185,19 @@ describe("time", () => {
     expect(app.services.getMonthSummary("2027-04").attended).toBe(1);
   });
 });
+
+test("a week that spans two months adds up the days and goals of both", async () => {
+  setToday(app, "2027-04-01");
+  app.services.markDays(["2027-03-30", "2027-04-01"], "office");
+  const { attended, goal } = app.services.getTodayOverview().week;
+  expect([attended, goal]).toEqual([2, expect.closeTo(3)]);
+});
+
+test("a visit that reaches the next date only by a change of offset stays on its first date", () => {
+  app.services.saveVisit({
+    officeId: 1,
+    start: `${DATE}T22:00+00:00`,
+    end: `${TODAY}T00:30+01:00`,
+  });
+  expect([getDay(app, DATE).minutes, getDay(app, TODAY).minutes]).toEqual([90, 0]);
+});

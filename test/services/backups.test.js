@@ -1,7 +1,14 @@
 import BACKUP from "../fixtures/backupVersion1.json";
 import { exportBackupText, pickBackupText, restoreBackupText } from "../support/backupFiles";
-import { createLondonApp, expectRefusal, readAllRows, setToday } from "../support/createLondonApp";
-import { MAIN_OFFICE, addVisit, createEmptyApp, getDay, sendEvent } from "../support/createTestApp";
+import { createLondonApp, expectRefusal, setToday } from "../support/createLondonApp";
+import {
+  MAIN_OFFICE,
+  addVisit,
+  createEmptyApp,
+  getDay,
+  sendEvent,
+  readAllRows,
+} from "../support/createTestApp";
 
 const BACKUP_TEXT = JSON.stringify(BACKUP);
 

@@ -1,11 +1,5 @@
-import { createEmptyApp, createTestApp } from "../support/createTestApp";
-import {
-  dumpTables,
-  sendEnter,
-  sendExit,
-  silenceWarnings,
-  summarizeVisits,
-} from "../support/visitHelpers";
+import { createEmptyApp, createTestApp, readAllRows } from "../support/createTestApp";
+import { sendEnter, sendExit, silenceWarnings, summarizeVisits } from "../support/visitHelpers";
 
 silenceWarnings();
 
@@ -30,7 +24,7 @@ beforeEach(async () => {
 
 test("leaves the tables of a fresh install", async () => {
   await deleteAllData();
-  expect(dumpTables(app)).toEqual(dumpTables(await createEmptyApp()));
+  expect(readAllRows(app)).toEqual(readAllRows(await createEmptyApp()));
 });
 
 test("clears everything that the app put on the device", async () => {
@@ -64,7 +58,7 @@ test("removes an event whose id was never stored", async () => {
 test("ignores a geofence event that arrives afterwards", async () => {
   await deleteAllData();
   await sendEnter(app, "18:00");
-  expect(dumpTables(app).Visit).toEqual([]);
+  expect(readAllRows(app).Visit).toEqual([]);
 });
 
 test("reports a store that could not be cleared and clears the others", async () => {

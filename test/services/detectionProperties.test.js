@@ -11,8 +11,9 @@ import {
   createTestApp,
   sendEvent,
   toTimestamp,
+  readAllRows,
 } from "../support/createTestApp";
-import { dumpTables, listStoredVisits, restartProcess } from "../support/visitHelpers";
+import { listStoredVisits, restartProcess } from "../support/visitHelpers";
 
 // PROPERTY_SEED and PROPERTY_RUN_COUNT select other and more sequences.
 const RUN_OPTIONS = {
@@ -65,7 +66,7 @@ function runUserAction(app, step) {
   try {
     USER_ACTIONS[step.action](app, {
       officeId: step.officeId,
-      visitId: Math.max(1, dumpTables(app).Visit.length - step.visitIdOffset),
+      visitId: Math.max(1, readAllRows(app).Visit.length - step.visitIdOffset),
       start: getTimestamp(step.startMinutesAgo),
       end: getTimestamp(step.endMinutesAgo),
     });
@@ -123,7 +124,7 @@ test("visits stay consistent: one open at most, ordered times, no overlap in an 
 test("a duplicated event changes nothing", () =>
   assertAfterEachStep(async (app, step) => {
     if (!isEventStep(step)) return;
-    const serializeState = () => JSON.stringify([dumpTables(app), app.device.state], null, 1);
+    const serializeState = () => JSON.stringify([readAllRows(app), app.device.state], null, 1);
     const expectedState = serializeState();
     await sendStepEvent(app, step);
     expect(serializeState()).toBe(expectedState);

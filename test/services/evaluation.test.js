@@ -40,7 +40,7 @@ describe("a quarter", () => {
   test("sums each month's target under its own policy", async () => {
     const app = await createQuarterApp("2027-01-01", { type: "per_month", value: 10 });
     setToday(app, "2027-02-10");
-    app.services.savePolicy({ ...app.services.getCurrentPolicy(), value: 5 });
+    app.services.savePolicy({ ...app.services.getSettingsOverview().policy, value: 5 });
     expect(app.services.getEvaluationSummary().target).toBe(20);
   });
 
@@ -94,6 +94,18 @@ describe("rolling weeks", () => {
   ])("give the best 8 of 12 in %j as %i of %i", async (dayCounts, attended, target, met) => {
     const { services } = await createAppAfterWeeks(dayCounts);
     expect(services.getEvaluationSummary()).toMatchObject({ attended, target, met });
+  });
+
+  test("keep their rate when the policy changes later", async () => {
+    const { services } = await createAppAfterWeeks([2, 2, 2, 2], createPolicy(4, 4, { value: 4 }));
+    services.savePolicy(createPolicy(4, 4, { value: 2 }));
+    expect(services.getEvaluationSummary()).toMatchObject({ attended: 8, target: 16, met: false });
+  });
+
+  test("take the current rate if they ended under a days-a-month policy", async () => {
+    const { services } = await createAppAfterWeeks([2, 2, 2, 2], { type: "per_month", value: 20 });
+    services.savePolicy(createPolicy(4, 4, { value: 2 }));
+    expect(services.getEvaluationSummary().target).toBe(8);
   });
 
   test("require nothing before a week is complete", async () => {

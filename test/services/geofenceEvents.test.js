@@ -5,9 +5,9 @@ import {
   getDay,
   sendEvent,
   toTimestamp,
+  readAllRows,
 } from "../support/createTestApp";
 import {
-  dumpTables,
   listNotificationTitles,
   restartProcess,
   sendEnter,
@@ -98,9 +98,9 @@ describe("ignored events", () => {
     ["a numeric timestamp", { ...validEvent, timestamp: 1803891600000 }],
     ["a timestamp on 30 February", { ...validEvent, timestamp: "2027-02-30T09:00:00Z" }],
   ])("%s changes nothing", async (description, event) => {
-    const expectedTables = dumpTables(app);
+    const expectedTables = readAllRows(app);
     await app.services.handleGeofenceEvent(event);
-    expect(dumpTables(app)).toEqual(expectedTables);
+    expect(readAllRows(app)).toEqual(expectedTables);
   });
 
   test("an enter for a deleted office opens no visit", async () => {

@@ -145,3 +145,10 @@ describe("a policy change", () => {
   test("is refused when invalid", () =>
     expectRefusal(app, () => app.services.savePolicy({ value: 6 }), "value", /workweek/));
 });
+
+test("the average day leaves out a flagged visit", async () => {
+  await sendEvent(app, "enter", "2027-06-02T08:00Z");
+  setToday(app, "2027-07-01");
+  addVisit(app, "2027-06-03T08:00Z", "2027-06-03T16:00Z");
+  expect(app.services.getHistory().averageMinutes).toBe(480);
+});

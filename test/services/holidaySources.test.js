@@ -1,5 +1,5 @@
-import { createLondonApp, expectRefusal, readAllRows, setToday } from "../support/createLondonApp";
-import { getDay } from "../support/createTestApp";
+import { createLondonApp, expectRefusal, setToday } from "../support/createLondonApp";
+import { getDay, readAllRows } from "../support/createTestApp";
 
 let app;
 let services;
@@ -23,6 +23,12 @@ describe("public holidays", () => {
   test("lower the available days", () => {
     services.savePublicHolidays(ENGLAND);
     expect(services.getMonthSummary("2027-03").available).toBe(21);
+  });
+
+  test("apply to an earlier month that is filled in afterwards", () => {
+    services.savePublicHolidays(ENGLAND);
+    services.markDays(["2027-01-05"], "office");
+    expect(services.listMonthSnapshots().at(-1)).toMatchObject({ month: "2027-01", available: 20 });
   });
 
   test("follow in later years with the same ticks", () => {

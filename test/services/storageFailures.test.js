@@ -1,6 +1,5 @@
-import { addVisit, createTestApp, getDay } from "../support/createTestApp";
+import { addVisit, createTestApp, getDay, readAllRows } from "../support/createTestApp";
 import {
-  dumpTables,
   listNotificationTitles,
   sendEnter,
   setMarchTime,
@@ -32,9 +31,9 @@ beforeEach(async () => {
 
 test("a failed saveVisit throws and changes nothing", () => {
   fillDiskAt("INSERT ON Visit");
-  const expectedTables = dumpTables(app);
+  const expectedTables = readAllRows(app);
   expect(() => addVisit(app, "2027-03-01T06:00", "2027-03-01T07:00")).toThrow();
-  expect(dumpTables(app)).toEqual(expectedTables);
+  expect(readAllRows(app)).toEqual(expectedTables);
 });
 
 describe("a geofence event whose last write fails", () => {
@@ -42,12 +41,12 @@ describe("a geofence event whose last write fails", () => {
 
   beforeEach(async () => {
     fillDiskAt("UPDATE ON Settings");
-    expectedTables = dumpTables(app);
+    expectedTables = readAllRows(app);
     await expect(sendEnter(app, "09:00")).rejects.toThrow();
   });
 
   test("changes nothing", () => {
-    expect(dumpTables(app)).toEqual(expectedTables);
+    expect(readAllRows(app)).toEqual(expectedTables);
   });
 
   test("tells the user", () => {

@@ -4,9 +4,9 @@ import {
   createTestApp,
   getDay,
   toTimestamp,
+  readAllRows,
 } from "../support/createTestApp";
 import {
-  dumpTables,
   sendEnter,
   sendExit,
   setMarchTime,
@@ -54,9 +54,9 @@ describe("saveVisit", () => {
     ["an unknown office", "09:00", "10:00", { officeId: 99 }, "officeId"],
     ["an unknown visit id", "09:00", "10:00", { id: 99 }, "form"],
   ])("refuses %s and writes nothing", (description, start, end, fields, expectedField) => {
-    const expectedTables = dumpTables(app);
+    const expectedTables = readAllRows(app);
     expect(() => saveVisit(start, end, fields)).toThrow(matchValidationError(expectedField));
-    expect(dumpTables(app)).toEqual(expectedTables);
+    expect(readAllRows(app)).toEqual(expectedTables);
   });
 
   test("refuses a new visit to a deleted office", () => {
@@ -183,9 +183,9 @@ describe("a deleted visit", () => {
 test.each(["deleteVisit", "restoreVisit", "endOpenVisit"])(
   "%s changes nothing without such a visit",
   (useCaseName) => {
-    const expectedTables = dumpTables(app);
+    const expectedTables = readAllRows(app);
     app.services[useCaseName](99);
-    expect(dumpTables(app)).toEqual(expectedTables);
+    expect(readAllRows(app)).toEqual(expectedTables);
   },
 );
 

@@ -2,7 +2,7 @@
 // 28 March 2027 and again from 31 October.
 
 import { ValidationError } from "../../src/domain/ValidationError";
-import { createTestApp } from "./createTestApp";
+import { createTestApp, readAllRows } from "./createTestApp";
 
 /** Returns an app onboarded on `date`. `options` go to createTestApp. */
 export function createLondonApp(date, policy = {}, options = {}) {
@@ -12,13 +12,6 @@ export function createLondonApp(date, policy = {}, options = {}) {
 /** Moves the clock to about midday on `date`. */
 export function setToday({ device }, date) {
   device.clock.setNow(`${date}T12:00Z`);
-}
-
-export function readAllRows({ database }) {
-  const tables = database.getAllSync("SELECT name FROM sqlite_master WHERE type = 'table'");
-  return Object.fromEntries(
-    tables.map(({ name }) => [name, database.getAllSync(`SELECT * FROM ${name}`)]),
-  );
 }
 
 /** Asserts that `action` throws a matching ValidationError and changes no row. */

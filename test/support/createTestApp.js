@@ -55,3 +55,11 @@ export function addVisit({ services }, start, end, officeId = 1) {
 export function getDay({ services }, date) {
   return services.getDayDetail(date).day;
 }
+
+/** Returns the rows of every table, by table name. */
+export function readAllRows({ database }) {
+  const tables = database.getAllSync("SELECT name FROM sqlite_master WHERE type = 'table'");
+  return Object.fromEntries(
+    tables.map(({ name }) => [name, database.getAllSync(`SELECT * FROM ${name}`)]),
+  );
+}

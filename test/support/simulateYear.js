@@ -63,7 +63,7 @@ export async function simulateYear(seed, { exitLossProbability }) {
     await geofencing.moveTo(position);
   }
 
-  async function disturbBetween(startMs, endMs) {
+  async function injectLifecycleEvent(startMs, endMs) {
     clock.setNow(startMs + random.getInteger(1, (endMs - startMs) / MINUTE_MS - 1) * MINUTE_MS);
     if (random.getBoolean(0.1)) {
       restartProcess(app);
@@ -75,9 +75,9 @@ export async function simulateYear(seed, { exitLossProbability }) {
   }
 
   for (const { startMs, endMs, position } of stays) {
-    await disturbBetween(clock.getNowMs(), startMs);
+    await injectLifecycleEvent(clock.getNowMs(), startMs);
     await moveAt(startMs, position);
-    await disturbBetween(startMs, endMs - 10 * MINUTE_MS);
+    await injectLifecycleEvent(startMs, endMs - 10 * MINUTE_MS);
     if (random.getBoolean(0.1)) {
       await moveAt(endMs - 10 * MINUTE_MS, HOME_POSITION);
       await moveAt(endMs - 7 * MINUTE_MS, position);

@@ -47,14 +47,6 @@ export function summarizeVisits(app) {
   });
 }
 
-/** Returns the rows of every table, by table name. */
-export function dumpTables({ database }) {
-  const tables = database.getAllSync("SELECT name FROM sqlite_master WHERE type = 'table'");
-  return Object.fromEntries(
-    tables.map(({ name }) => [name, database.getAllSync(`SELECT * FROM ${name}`)]),
-  );
-}
-
 /** Returns the titles of the delivered and the pending notifications. */
 export function listNotificationTitles({ device }) {
   return device.state.notifications.map(({ title }) => title);

@@ -1,7 +1,8 @@
 import { StyleSheet } from "react-native";
 
+import { listPlannableDays } from "../../domain/planning";
 import useAction from "../../store/useAction";
-import { useServices } from "../../store/useAppStore";
+import { useServices, useToday } from "../../store/useAppStore";
 import { formatMonthName } from "../../utils/formatDate";
 import Button from "../ui/Button";
 import Card from "../ui/Card";
@@ -11,7 +12,8 @@ import PlanForecast from "./PlanForecast";
 export default function PlanCard({ summary, forecast }) {
   const services = useServices();
   const { runAction, confirmAndRunAction } = useAction();
-  const { month, remainingAvailable } = summary;
+  const { month, days } = summary;
+  const hasPlannableDay = listPlannableDays(days, useToday()).length > 0;
   const plannedCount = forecast.plannedDates.length;
 
   function clearPlan() {
@@ -27,7 +29,7 @@ export default function PlanCard({ summary, forecast }) {
     <Card title="Will I make it?">
       <PlanForecast summary={summary} forecast={forecast} />
       <Stack isRow isWrapping gap={8}>
-        {forecast.shortfall > 0 && plannedCount < remainingAvailable && (
+        {forecast.shortfall > 0 && hasPlannableDay && (
           <Button
             isSmall
             variant="tonal"

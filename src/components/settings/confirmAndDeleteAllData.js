@@ -31,7 +31,7 @@ export default async function confirmAndDeleteAllData(services, dialogs) {
     dialogs.alert({
       title: "Your data is deleted",
       message:
-        "A widget, notification or exported file couldn’t be cleared. Removing the app clears those too.",
+        "An office boundary, widget, notification or exported file couldn’t be cleared. Removing the app clears those too.",
     });
   }
 }

@@ -1,4 +1,4 @@
-import { getLocalDate } from "../../domain/moments";
+import { createMoment, getLocalDate } from "../../domain/moments";
 import { useAppStore, useDevice, useToday } from "../../store/useAppStore";
 import { formatRelativeDate } from "../../utils/formatDate";
 import { formatMomentTime } from "../../utils/formatTime";
@@ -10,6 +10,6 @@ export default function useLastDetectionLabel() {
   const uses24HourClock = useAppStore((state) => state.uses24HourClock);
   const epochMs = useAppStore((state) => state.settings.lastDetectedMs);
   if (epochMs === null) return null;
-  const moment = { epochMs, utcOffsetMinutes: clock.getUtcOffsetMinutes(epochMs) };
+  const moment = createMoment(epochMs, clock.getUtcOffsetMinutes);
   return `${formatRelativeDate(getLocalDate(moment), today)}, ${formatMomentTime(moment, uses24HourClock)}`;
 }

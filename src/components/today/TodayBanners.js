@@ -17,7 +17,7 @@ export default function TodayBanners({ overview, onReview, onFixDetection, onAdd
 
   function describeFlaggedVisit({ officeName, date, startMoment }) {
     const time = formatMomentTime(startMoment, uses24HourClock);
-    return `${officeName}, ${formatRelativeDate(date, day.date)} from ${time}. No exit was detected.`;
+    return `${officeName}, ${formatRelativeDate(date, day.date)} from ${time}. Tallyday isn’t sure when it ended.`;
   }
 
   return (

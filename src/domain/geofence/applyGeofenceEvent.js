@@ -3,7 +3,7 @@ import { areOfficesOverlapping, findNearestOffice } from "../offices";
 import { createVisit, findOpenVisit, isOnLaterDate } from "../visits";
 import { applyTimeLimits, replaceVisit, splitAtRepeatedEnter } from "./closing";
 import { EXIT_DEBOUNCE_MS, findDebouncedVisit, reopenVisit } from "./reopening";
-import { endStay, switchOffice } from "./switching";
+import { mergeAndCloseOpenVisit, switchOffice } from "./switching";
 
 /** An event from before a recorded arrival or departure was delivered out of order. */
 function isStale(state, { office, moment }) {
@@ -52,7 +52,7 @@ function applyFirstEnter(previousState, { office, moment }, offices, position) {
   if (isInsideOtherOffice && findOpenVisit(state.visits)) {
     return continueOpenVisit(state, officeId, moment);
   }
-  const closedState = endStay(state, moment, "arrival");
+  const closedState = mergeAndCloseOpenVisit(state, moment, "arrival");
   const debouncedVisit = findDebouncedVisit(closedState, overlappingIds, moment);
   if (debouncedVisit) {
     return continueOpenVisit(reopenVisit(closedState, debouncedVisit), officeId, moment);
@@ -66,7 +66,7 @@ export function leaveOffice(previousState, officeId, moment, endReason) {
   const presence = previousState.presence.filter((entry) => entry.officeId !== officeId);
   const state = { ...previousState, presence };
   if (findOpenVisit(state.visits)?.officeId !== officeId) return state;
-  if (presence.length === 0) return endStay(state, moment, endReason);
+  if (presence.length === 0) return mergeAndCloseOpenVisit(state, moment, endReason);
   return switchOffice(state, presence.at(-1).officeId, moment);
 }
 

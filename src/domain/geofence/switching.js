@@ -5,16 +5,18 @@ import { createVisit, findOpenVisit, findOverlappingVisit } from "../visits";
 import { closeOpenVisit, replaceVisit, splitAtRepeatedEnter } from "./closing";
 import { canReopenVisit, reopenVisit } from "./reopening";
 
-const MIN_SWITCH_STAY_MS = 5 * MINUTE_MS;
+const MIN_SWITCH_VISIT_MS = 5 * MINUTE_MS;
 
-function isShortStay(visit, moment) {
-  return visit.source === "auto" && moment.epochMs - visit.startMoment.epochMs < MIN_SWITCH_STAY_MS;
+function isShortVisit(visit, moment) {
+  return (
+    visit.source === "auto" && moment.epochMs - visit.startMoment.epochMs < MIN_SWITCH_VISIT_MS
+  );
 }
 
-/** If a switch began the open visit and it is a short stay, deletes it and reopens the previous. */
-function mergeShortStay(state, moment) {
+/** If a switch began the open visit and it is a short visit, deletes it and reopens the previous. */
+function mergeShortVisit(state, moment) {
   const openVisit = findOpenVisit(state.visits);
-  if (!openVisit || !isShortStay(openVisit, moment)) return state;
+  if (!openVisit || !isShortVisit(openVisit, moment)) return state;
   const previousVisit = state.visits.find(
     (visit) =>
       visit.endReason === "switch" &&
@@ -22,26 +24,26 @@ function mergeShortStay(state, moment) {
       canReopenVisit(state, visit, moment),
   );
   if (!previousVisit) return state;
-  const stateWithoutStay = replaceVisit(state, openVisit, { ...openVisit, deleted: true });
-  return reopenVisit(stateWithoutStay, previousVisit);
+  const stateWithoutVisit = replaceVisit(state, openVisit, { ...openVisit, deleted: true });
+  return reopenVisit(stateWithoutVisit, previousVisit);
 }
 
-/** Closes the open visit, if any; a short stay after a switch joins the previous visit. */
-export function endStay(state, moment, endReason) {
-  return closeOpenVisit(mergeShortStay(state, moment), moment, endReason);
+/** Closes the open visit, if any; a short visit after a switch joins the previous visit. */
+export function mergeAndCloseOpenVisit(state, moment, endReason) {
+  return closeOpenVisit(mergeShortVisit(state, moment), moment, endReason);
 }
 
 /** Continues the open visit's day in `officeId`, with no arrival notification. */
 export function switchOffice(previousState, officeId, moment) {
   if (findOpenVisit(previousState.visits).officeId === officeId) return previousState;
 
-  const mergedState = mergeShortStay(previousState, moment);
+  const mergedState = mergeShortVisit(previousState, moment);
   if (findOpenVisit(mergedState.visits).officeId === officeId) return mergedState;
 
   const state = splitAtRepeatedEnter(mergedState, moment, "switch");
   const openVisit = findOpenVisit(state.visits);
   const movedVisit = { ...openVisit, officeId };
-  if (isShortStay(openVisit, moment) && !findOverlappingVisit(movedVisit, state.visits)) {
+  if (isShortVisit(openVisit, moment) && !findOverlappingVisit(movedVisit, state.visits)) {
     return replaceVisit(state, openVisit, movedVisit);
   }
   const closedState = closeOpenVisit(state, moment, "switch");

@@ -1,6 +1,6 @@
 import { DAY_MS } from "../../domain/dates";
 import { runIsolated } from "../taskQueue";
-import { buildEventDetails, findEventIdByMarker } from "./calendarEvents";
+import { buildEventContent, buildEventDetails, findEventIdByMarker } from "./calendarEvents";
 
 const MAX_RECREATION_COUNT = 1;
 const DELETION_CHECK_RANGE_MS = 31 * DAY_MS;
@@ -59,7 +59,7 @@ async function writeEvent(context, visit, calendarId) {
 async function syncVisit(context, visitId, calendarId) {
   const { visits, calendarLinks } = context.repositories;
   const getFingerprint = (visit) =>
-    JSON.stringify([visit.deleted, buildEventDetails(context, visit)]);
+    JSON.stringify([visit.deleted, buildEventContent(context, visit)]);
   const visit = visits.find(visitId);
   const fingerprint = getFingerprint(visit);
 
@@ -82,6 +82,8 @@ export async function syncCalendar(context) {
   const visitIds = calendarLinks.listPendingVisitIds();
   if (visitIds.length === 0 || !(await verifyCalendar(context, calendarId))) return;
   for (const visitId of visitIds) {
+    // The user can turn sync off while a long run is under way.
+    if (!settings.get().calendarSyncOn) return;
     await runIsolated(`Calendar sync of visit ${visitId}`, () =>
       syncVisit(context, visitId, calendarId),
     );

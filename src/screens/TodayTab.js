@@ -48,6 +48,12 @@ export default function TodayTab({ navigation }) {
           onFixDetection={() => setSheet({ name: "detection" })}
         />
         <ProgressHero summary={summary} onExplain={() => setSheet({ name: "target" })} />
+        <PresenceCard
+          date={day.date}
+          openVisit={openVisit}
+          lastVisit={lastVisit}
+          onShowDay={showDay}
+        />
         {overview.hasEarlierDaysToAdd && (
           <OfferCard
             preferenceKey="earlierDaysOffer"
@@ -58,12 +64,6 @@ export default function TodayTab({ navigation }) {
             onAccept={() => addEarlierDays(summary.month)}
           />
         )}
-        <PresenceCard
-          date={day.date}
-          openVisit={openVisit}
-          lastVisit={lastVisit}
-          onShowDay={showDay}
-        />
         <WeekCard week={week} onShowDay={showDay} />
         <OutlookCard summary={summary} forecast={forecast} onAddEarlierDays={addEarlierDays} />
         {!hasPublicHolidays && (

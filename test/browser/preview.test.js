@@ -78,3 +78,24 @@ test("correcting a day in an ended month changes History", async () => {
 
   expect(await readAttendedCount()).toBe(initialCount + 1);
 });
+
+test("a refused field below the fold scrolls into view", async () => {
+  const { phone } = await openWorkbench();
+  await completeOnboarding(phone);
+  await phone.getByLabel("Settings tab").click();
+  await clickButton(phone, /^Policy,/);
+  await phone.getByLabel("Required day: Saturday").dispatchEvent("click");
+
+  await clickButton(phone, "Save");
+
+  // The observer waits for the scroll animation; if there is none, the test times out.
+  const visibleText = await phone.getByRole("alert").evaluate(
+    (element) =>
+      new Promise((resolve) => {
+        const handleChange = (entries) =>
+          entries.at(-1).isIntersecting && resolve(element.textContent);
+        new IntersectionObserver(handleChange, { threshold: 1 }).observe(element);
+      }),
+  );
+  expect(visibleText).toMatch(/must be part of your workweek/);
+});

@@ -38,7 +38,13 @@ export default function DayCell({ day, isSelected, onPress }) {
           {getDayOfMonth(day.date)}
         </Text>
         <View style={styles.icon}>
-          {appearance.icon && <Icon name={appearance.icon} size={12} color={appearance.color} />}
+          {appearance.icon && (
+            <Icon
+              name={appearance.icon}
+              size={12}
+              color={appearance.iconColor ?? appearance.color}
+            />
+          )}
         </View>
       </DaySwatch>
       {day.isRequired && <RequiredDot style={styles.requiredDot} />}

@@ -24,7 +24,7 @@ function renderEntry(label, symbol) {
 function renderSwatch(appearance) {
   return (
     <DaySwatch appearance={appearance} style={styles.swatch}>
-      <Icon name={appearance.icon} size={11} color={appearance.color} />
+      <Icon name={appearance.icon} size={11} color={appearance.iconColor ?? appearance.color} />
     </DaySwatch>
   );
 }

@@ -50,7 +50,8 @@ export const DAY_APPEARANCES = {
     description: "non-working day",
     background: "transparent",
     color: "textMuted",
-    icon: "moon-outline",
+    icon: "moon",
+    iconColor: "switchOff",
   },
   selected: { background: "accent", color: "onAccent", icon: "checkmark" },
 };

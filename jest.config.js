@@ -23,6 +23,7 @@ module.exports = {
   testTimeout: 120_000,
   // The default leaves one core idle, which halves the speed on two.
   maxWorkers: "100%",
+  testSequencer: "./test/support/BrowserFirstSequencer.js",
   projects: [
     {
       displayName: "node",

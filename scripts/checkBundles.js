@@ -1,9 +1,10 @@
 // Exports the iOS and Android bundles and checks their size and fonts.
 
 const assert = require("node:assert/strict");
-const { execFileSync } = require("node:child_process");
 const fs = require("node:fs");
 const path = require("node:path");
+
+const { runExpo } = require("./runExpo");
 
 const PROJECT_DIRECTORY = path.resolve(__dirname, "..");
 const OUTPUT_DIRECTORY = path.join(PROJECT_DIRECTORY, "build/bundles");
@@ -24,11 +25,7 @@ const expoArguments = [
   ...(hasHermesCompiler ? [] : ["--no-bytecode"]),
 ];
 
-execFileSync(process.execPath, [require.resolve("expo/bin/cli"), ...expoArguments], {
-  cwd: PROJECT_DIRECTORY,
-  env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
-  encoding: "utf8",
-});
+runExpo(expoArguments, { cwd: PROJECT_DIRECTORY });
 
 const { fileMetadata } = require(path.join(OUTPUT_DIRECTORY, "metadata.json"));
 for (const [platform, { bundle, assets }] of Object.entries(fileMetadata)) {

@@ -1,8 +1,6 @@
 // Generates both native projects in a temporary directory and asserts on their configuration.
-// Usage: node scripts/checkNativeConfig.js
 
 const assert = require("node:assert/strict");
-const { execFileSync } = require("node:child_process");
 const fs = require("node:fs");
 const os = require("node:os");
 const path = require("node:path");
@@ -12,6 +10,7 @@ const plist = require("@expo/plist").default;
 const { AndroidConfig } = require("expo/config-plugins");
 
 const appConfig = require("../app.config");
+const { runExpo } = require("./runExpo");
 
 const PROJECT_DIRECTORY = path.join(__dirname, "..");
 const PREBUILD_INPUTS = ["package.json", "app.config.js", "assets", "plugins", "src/constants"];
@@ -32,16 +31,10 @@ function runPrebuild() {
     path.join(PROJECT_DIRECTORY, "node_modules"),
     path.join(outputDirectory, "node_modules"),
   );
-  execFileSync(process.execPath, [require.resolve("expo/bin/cli"), "prebuild", "--no-install"], {
+  runExpo(["prebuild", "--no-install"], {
     cwd: outputDirectory,
     stdio: "inherit",
-    env: {
-      ...process.env,
-      CI: "1",
-      EXPO_OFFLINE: "1",
-      EXPO_NO_TELEMETRY: "1",
-      ANDROID_GOOGLE_MAPS_API_KEY: MAPS_API_KEY,
-    },
+    env: { CI: "1", ANDROID_GOOGLE_MAPS_API_KEY: MAPS_API_KEY },
   });
 }
 

@@ -9,6 +9,7 @@ export const DAY_TYPES = ["working", "holiday", "pto", "nonworking"];
 export const EMPTY_OVERRIDE = { type: null, forceCounted: null, planned: false };
 
 export const isWorkingDay = (day) => day.type === "working";
+export const isPtoDay = (day) => day.type === "pto";
 export const isAttendedDay = (day) => day.isAttended;
 
 function getDayStatus(day, today, trackingStartDate) {
@@ -77,7 +78,20 @@ export function buildDays(records, now) {
   });
 }
 
-/** Returns the working days from `today` on that have not been attended. */
+/** A remaining day is a working day from `today` on that has not been attended. */
+export function isRemainingDay(day, today) {
+  return day.date >= today && isWorkingDay(day) && !day.isAttended;
+}
+
 export function listRemainingDays(days, today) {
-  return days.filter((day) => day.date >= today && isWorkingDay(day) && !day.isAttended);
+  return days.filter((day) => isRemainingDay(day, today));
+}
+
+/** Returns the last month whose days before tracking include a working one and no attended one. */
+export function findUntrackedMonth(days, trackingStartDate) {
+  const untrackedDays = days.filter((day) => day.date < trackingStartDate);
+  const entry = [...groupByKey(untrackedDays, (day) => getMonth(day.date))].findLast(
+    ([, monthDays]) => monthDays.some(isWorkingDay) && !monthDays.some(isAttendedDay),
+  );
+  return entry?.[0] ?? null;
 }

@@ -2,6 +2,8 @@ import { ValidationError } from "./ValidationError";
 import { isIntegerBetween, parseNumber, validateName } from "./fieldValues";
 
 export const MAX_OFFICE_COUNT = 10;
+export const MAX_LATITUDE = 90;
+export const MAX_LONGITUDE = 180;
 export const MIN_RADIUS_M = 100;
 export const MAX_RADIUS_M = 1000;
 export const DEFAULT_RADIUS_M = 200;
@@ -18,8 +20,8 @@ function validateCoordinate(input, field, label, limit) {
 }
 
 export function validateOffice(input) {
-  const lat = validateCoordinate(input.lat, "lat", "latitude", 90);
-  const lng = validateCoordinate(input.lng, "lng", "longitude", 180);
+  const lat = validateCoordinate(input.lat, "lat", "latitude", MAX_LATITUDE);
+  const lng = validateCoordinate(input.lng, "lng", "longitude", MAX_LONGITUDE);
   const radiusM = parseNumber(input.radiusM ?? DEFAULT_RADIUS_M);
   if (!isIntegerBetween(radiusM, MIN_RADIUS_M, MAX_RADIUS_M)) {
     throw new ValidationError(

@@ -1,6 +1,6 @@
 import { ValidationError } from "../domain/ValidationError";
 import { isSupportedDate } from "../domain/dates";
-import { DAY_TYPES, EMPTY_OVERRIDE, isWorkingDay } from "../domain/days";
+import { DAY_TYPES, EMPTY_OVERRIDE, isPtoDay, isWorkingDay } from "../domain/days";
 import { loadDays } from "./records";
 import { recalculateSnapshots } from "./snapshots";
 import { commitChange } from "./transactions";
@@ -57,7 +57,7 @@ export function selectWorkingDates(context, dates, field) {
   );
   const workingDates = days.filter(isWorkingDay).map((day) => day.date);
   if (workingDates.length > 0) return workingDates;
-  const hasPto = days.some((day) => day.type === "pto");
+  const hasPto = days.some(isPtoDay);
   throw new ValidationError(
     field,
     hasPto ? "You already have these days off." : "None of these days is a working day.",

@@ -1,6 +1,5 @@
-import { groupByKey } from "../domain/collections";
 import { addDays, getMonth, getWeekStart } from "../domain/dates";
-import { isAttendedDay, isWorkingDay } from "../domain/days";
+import { findUntrackedMonth } from "../domain/days";
 import { calculateProgress } from "../domain/monthSummary";
 import { evaluateQuarter, listQuarterMonths } from "../domain/quarters";
 import { evaluateRollingWeeks } from "../domain/rollingWeeks";
@@ -31,15 +30,6 @@ const EVALUATORS = {
     return { days, result: evaluateRollingWeeks(days, policy, { today, firstTrackedDate }) };
   },
 };
-
-/** Returns the last month whose days before tracking include a working one and no attended one. */
-function findUntrackedMonth(days, trackingStartDate) {
-  const untrackedDays = days.filter((day) => day.date < trackingStartDate);
-  const entry = [...groupByKey(untrackedDays, (day) => getMonth(day.date))].findLast(
-    ([, monthDays]) => monthDays.some(isWorkingDay) && !monthDays.some(isAttendedDay),
-  );
-  return entry?.[0] ?? null;
-}
 
 /**
  * Returns `{ period, target, attended, met, untrackedMonth }` and the details of the period's type.

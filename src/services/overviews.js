@@ -2,7 +2,7 @@
 
 import { countMatches, sumBy } from "../domain/collections";
 import { addDays, addMonths, getMonth, getPlanningEndDate, getWeekStart } from "../domain/dates";
-import { isWorkingDay } from "../domain/days";
+import { findUntrackedMonth, isPtoDay } from "../domain/days";
 import { getPaceStatus, summarizeWeeks } from "../domain/monthSummary";
 import { forecastPlan } from "../domain/planning";
 import { findFirstTrackedDate, loadDays, loadMonthSummaries, loadMonthSummary } from "./records";
@@ -25,8 +25,6 @@ export function getTodayOverview(context) {
   const weekParts = summaries
     .flatMap((monthSummary) => summarizeWeeks(monthSummary, firstWeekday))
     .filter(({ startDate }) => getWeekStart(startDate, firstWeekday) === weekStart);
-  const { trackingStartDate } = settings.get();
-  const untrackedDays = summary.days.filter(({ date }) => date < trackingStartDate);
 
   return {
     summary,
@@ -40,8 +38,7 @@ export function getTodayOverview(context) {
     openVisit: describeVisit(context, visits.findOpen()),
     lastVisit: describeVisit(context, visits.findLast()),
     flaggedVisit: describeVisit(context, visits.findLastFlagged()),
-    hasEarlierDaysToAdd:
-      untrackedDays.some(isWorkingDay) && !untrackedDays.some((day) => day.isAttended),
+    hasEarlierDaysToAdd: findUntrackedMonth(summary.days, settings.getTrackingStartDate()) !== null,
   };
 }
 
@@ -74,6 +71,6 @@ export function getSettingsOverview(context) {
     settings: settings.get(),
     offices: offices.listActive(),
     nextHoliday: holidays.findNext(context.getToday()),
-    ptoDayCount: countMatches(days, (day) => day.type === "pto"),
+    ptoDayCount: countMatches(days, isPtoDay),
   };
 }

@@ -1,12 +1,10 @@
 import { splitIntoRuns } from "../domain/collections";
 import { listDates } from "../domain/dates";
-import { isWorkingDay } from "../domain/days";
+import { isPtoDay, isWorkingDay } from "../domain/days";
 import { validateDateRange } from "../domain/fieldValues";
 import { selectWorkingDates, writeOverrides } from "./dayOverrides";
 import { loadDays } from "./records";
 import { commitChange } from "./transactions";
-
-const isPtoDay = (day) => day.type === "pto";
 
 /** Returns the year's PTO as ranges, which run on across weekends and holidays. */
 export function listTimeOff(context, year) {

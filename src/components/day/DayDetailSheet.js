@@ -1,3 +1,4 @@
+import { isRemainingDay } from "../../domain/days";
 import useAction from "../../store/useAction";
 import { useServices, useToday } from "../../store/useAppStore";
 import { useLiveQuery } from "../../store/useQuery";
@@ -37,7 +38,7 @@ export default function DayDetailSheet({ date, onClose }) {
   ]
     .filter(Boolean)
     .join(" · ");
-  const isPlannable = date >= today && day.type === "working" && !day.isAttended;
+  const isPlannable = isRemainingDay(day, today);
 
   return (
     <Sheet title={formatLongDate(date)} subtitle={subtitle} onClose={onClose}>

@@ -1,5 +1,5 @@
 import { parseNumber } from "../../domain/fieldValues";
-import { DEFAULT_RADIUS_M } from "../../domain/offices";
+import { DEFAULT_RADIUS_M, MAX_LATITUDE, MAX_LONGITUDE } from "../../domain/offices";
 
 /** Coordinates are text, since they can be typed. A new office has no pin until one is placed. */
 export function createOfficeFormValues(office) {
@@ -19,5 +19,5 @@ export function toCoordinateFields({ lat, lng }) {
 /** Returns the form's `{ lat, lng }`, or null while it is not a valid position. */
 export function getPin(values) {
   const [lat, lng] = [values.lat, values.lng].map(parseNumber);
-  return Math.abs(lat) <= 90 && Math.abs(lng) <= 180 ? { lat, lng } : null;
+  return Math.abs(lat) <= MAX_LATITUDE && Math.abs(lng) <= MAX_LONGITUDE ? { lat, lng } : null;
 }

@@ -1,21 +1,22 @@
 import { StyleSheet } from "react-native";
 
+import FormTextField from "./FormTextField";
 import Section from "./Section";
 import Stack from "./Stack";
-import TextField from "./TextField";
 
 /** Two short `{ name, label }` fields of a form side by side, with their error at full width. */
 export default function FormFieldPair({ form, fields, ...inputProps }) {
-  const { values, errors, setFields } = form;
+  const { errors } = form;
   return (
     <Section error={fields.map(({ name }) => errors[name]).find(Boolean)}>
       <Stack isRow gap={10} style={styles.row}>
         {fields.map(({ name, ...fieldProps }) => (
-          <TextField
+          <FormTextField
             key={name}
-            value={values[name]}
+            form={form}
+            name={name}
+            error={null}
             isInvalid={name in errors}
-            onChangeText={(text) => setFields({ [name]: text })}
             style={styles.field}
             {...inputProps}
             {...fieldProps}

@@ -40,7 +40,6 @@ function createInitialState() {
     widgetTimeline: [],
     sharedFiles: [],
     preferences: {},
-    haptics: [],
     dialogs: [],
     isConfirmAccepted: true,
   };
@@ -91,9 +90,9 @@ export function createFakeDevice({ now, ...overrides }) {
       clear: async () => void (state.preferences = {}),
     },
     haptics: {
-      playSuccess: () => state.haptics.push("success"),
-      playError: () => state.haptics.push("error"),
-      playSelection: () => state.haptics.push("selection"),
+      playSuccess: () => {},
+      playError: () => {},
+      playSelection: () => {},
     },
     dialogs: {
       async confirm(dialog) {

@@ -4,8 +4,7 @@ import {
   validateOffice,
 } from "../../src/domain/offices";
 import { DEFAULT_POLICY, validatePolicy } from "../../src/domain/policy";
-
-const matchFieldError = (field) => expect.objectContaining({ name: "ValidationError", field });
+import { matchValidationError } from "../support/matchValidationError";
 
 describe("validatePolicy", () => {
   const createRollingInput = (bestWeekCount, weekCount) => ({
@@ -58,7 +57,7 @@ describe("validatePolicy", () => {
     ["bestWeekCount", createRollingInput(13, 12)],
     ["bestWeekCount", createRollingInput(0, 12)],
   ])("refuses the %s of %j", (field, input) => {
-    expect(() => validatePolicy(input)).toThrow(matchFieldError(field));
+    expect(() => validatePolicy(input)).toThrow(matchValidationError(field));
   });
 });
 
@@ -89,7 +88,9 @@ describe("validateOffice", () => {
     ["radiusM", 1001],
     ["radiusM", 200.5],
   ])("refuses the %s %p", (field, value) => {
-    expect(() => validateOffice({ ...OFFICE, [field]: value })).toThrow(matchFieldError(field));
+    expect(() => validateOffice({ ...OFFICE, [field]: value })).toThrow(
+      matchValidationError(field),
+    );
   });
 });
 

@@ -4,7 +4,7 @@ import {
   sendEnter,
   sendExit,
   silenceWarnings,
-  toMarchTime,
+  toMarchEpochMs,
 } from "../support/visitHelpers";
 
 silenceWarnings();
@@ -12,7 +12,6 @@ silenceWarnings();
 let app;
 
 const listEvents = () => app.device.state.events;
-const toEpochMs = (shortTime) => Date.parse(toMarchTime(shortTime));
 
 async function removeEventAndOpenApp() {
   app.device.calendar.removeEvent(listEvents()[0].id);
@@ -30,8 +29,8 @@ test("an open visit's event ends one hour after its start", async () => {
     {
       calendarId: "personal",
       title: "Office: King’s Cross",
-      startMs: toEpochMs("09:00"),
-      endMs: toEpochMs("10:00"),
+      startMs: toMarchEpochMs("09:00"),
+      endMs: toMarchEpochMs("10:00"),
     },
   ]);
 });
@@ -43,14 +42,14 @@ describe("the event of a closed visit", () => {
   });
 
   test("ends at the exit", () => {
-    expect(listEvents()).toMatchObject([{ id: "event-1", endMs: toEpochMs("17:00") }]);
+    expect(listEvents()).toMatchObject([{ id: "event-1", endMs: toMarchEpochMs("17:00") }]);
   });
 
   test("follows an edit", async () => {
     const [visit] = app.services.listVisits("2027-03-01");
     app.services.saveVisit({ ...visit, end: toTimestamp("2027-03-01T16:00") });
     await app.services.waitForSync();
-    expect(listEvents()).toMatchObject([{ id: "event-1", endMs: toEpochMs("16:00") }]);
+    expect(listEvents()).toMatchObject([{ id: "event-1", endMs: toMarchEpochMs("16:00") }]);
   });
 
   test("follows a renamed office", async () => {
@@ -75,7 +74,7 @@ describe("the event of a closed visit", () => {
 
   test("is re-created after one deletion in the calendar", async () => {
     await removeEventAndOpenApp();
-    expect(listEvents()).toMatchObject([{ id: "event-2", endMs: toEpochMs("17:00") }]);
+    expect(listEvents()).toMatchObject([{ id: "event-2", endMs: toMarchEpochMs("17:00") }]);
   });
 
   test("stays deleted after a second deletion, even when the visit changes", async () => {
@@ -97,7 +96,7 @@ describe("the event of a closed visit", () => {
     jest.spyOn(app.device.calendar, "updateEvent").mockRejectedValueOnce(new Error("Busy"));
     await sendEnter(app, "17:01");
     await sendEnter(app, "17:02");
-    expect(listEvents()).toMatchObject([{ id: "event-1", endMs: toEpochMs("10:00") }]);
+    expect(listEvents()).toMatchObject([{ id: "event-1", endMs: toMarchEpochMs("10:00") }]);
   });
 
   test("is not duplicated when its calendar is hidden and lists nothing", async () => {
@@ -120,7 +119,7 @@ describe("a crash between creating an event and storing its id", () => {
 
   test("leaves no duplicate", async () => {
     await sendExit(app, "17:00");
-    expect(listEvents()).toMatchObject([{ id: "event-1", endMs: toEpochMs("17:00") }]);
+    expect(listEvents()).toMatchObject([{ id: "event-1", endMs: toMarchEpochMs("17:00") }]);
   });
 
   test("leaves no event once the visit is deleted", async () => {
@@ -152,12 +151,12 @@ test("one visit's failure does not stop the next visit's event", async () => {
   jest
     .spyOn(app.device.calendar, "createEvent")
     .mockImplementation((calendarId, details) =>
-      details.startMs === toEpochMs("01:00")
+      details.startMs === toMarchEpochMs("01:00")
         ? Promise.reject(new Error("Invalid event"))
         : createEvent(calendarId, details),
     );
   addVisit(app, "2027-03-01T01:00", "2027-03-01T02:00");
   addVisit(app, "2027-03-01T03:00", "2027-03-01T04:00");
   await app.services.waitForSync();
-  expect(listEvents()).toMatchObject([{ startMs: toEpochMs("03:00") }]);
+  expect(listEvents()).toMatchObject([{ startMs: toMarchEpochMs("03:00") }]);
 });

@@ -5,13 +5,12 @@ import {
   sendEnter,
   sendExit,
   setMarchTime,
-  toMarchTime,
+  toMarchEpochMs,
 } from "../support/visitHelpers";
 
 let app;
 
 const listPending = () => app.device.notifications.listPending();
-const toEpochMs = (shortTime) => Date.parse(toMarchTime(shortTime));
 
 async function saveSettings(changes) {
   app.services.saveNotificationSettings(changes);
@@ -77,7 +76,7 @@ describe("departure", () => {
       {
         title: "Left King’s Cross",
         body: "You left at 5:30 PM, after 8h 18m.",
-        timeMs: toEpochMs("17:35"),
+        timeMs: toMarchEpochMs("17:35"),
       },
     ]);
   });
@@ -141,7 +140,7 @@ describe("reminder", () => {
   test("is scheduled for this month and the next, on the evening before", () => {
     expect(listPending()).toMatchObject([
       {
-        timeMs: toEpochMs("28 18:00"),
+        timeMs: toMarchEpochMs("28 18:00"),
         body: "You need 3 more office days in March, with none to spare.",
       },
       { timeMs: Date.parse("2027-04-27T18:00") },
@@ -150,13 +149,13 @@ describe("reminder", () => {
 
   test("moves later for an open visit that will count with no further event", async () => {
     await sendEnter(app, "10 09:00");
-    expect(listMarchReminders()).toMatchObject([{ timeMs: toEpochMs("29 18:00") }]);
+    expect(listMarchReminders()).toMatchObject([{ timeMs: toMarchEpochMs("29 18:00") }]);
   });
 
   test("moves back when that visit ends too early to count", async () => {
     await sendEnter(app, "10 09:00");
     await sendExit(app, "10 09:30");
-    expect(listMarchReminders()).toMatchObject([{ timeMs: toEpochMs("28 18:00") }]);
+    expect(listMarchReminders()).toMatchObject([{ timeMs: toMarchEpochMs("28 18:00") }]);
   });
 
   test("is cancelled when the target is met", async () => {
@@ -173,7 +172,7 @@ describe("reminder", () => {
     setMarchTime(app, "29 08:00");
     restartProcess(app);
     await countDays(["2027-03-01", "2027-03-02"]);
-    expect(listMarchReminders()).toMatchObject([{ timeMs: toEpochMs("28 18:00") }]);
+    expect(listMarchReminders()).toMatchObject([{ timeMs: toMarchEpochMs("28 18:00") }]);
   });
 
   test("is scheduled on foreground once permission has been granted", async () => {

@@ -1,5 +1,6 @@
 import { fillPermissions } from "../../dev/createFakeDevice";
 import { DISTANT_OFFICE, MAIN_OFFICE, addVisit, createTestApp } from "../support/createTestApp";
+import { matchValidationError } from "../support/matchValidationError";
 import { sendEnter, setMarchTime, summarizeVisits } from "../support/visitHelpers";
 
 test.each([
@@ -12,7 +13,7 @@ test.each([
 ])("saveOffice refuses %s %j", async (field, value) => {
   const { services } = await createTestApp({ offices: [] });
   expect(() => services.saveOffice({ ...MAIN_OFFICE, [field]: value })).toThrow(
-    expect.objectContaining({ name: "ValidationError", field }),
+    matchValidationError(field),
   );
 });
 

@@ -6,6 +6,7 @@ import {
   toTimestamp,
   readAllRows,
 } from "../support/createTestApp";
+import { matchValidationError } from "../support/matchValidationError";
 import {
   sendEnter,
   sendExit,
@@ -28,8 +29,6 @@ function saveVisit(start, end, fields) {
   const times = { start: convertTime(start), end: convertTime(end) };
   return app.services.saveVisit({ officeId: 1, ...times, ...fields });
 }
-
-const matchValidationError = (field) => expect.objectContaining({ name: "ValidationError", field });
 
 describe("saveVisit", () => {
   test("returns the stored manual visit", () => {

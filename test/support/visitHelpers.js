@@ -15,6 +15,10 @@ export function toMarchTime(shortTime) {
   return `2027-03-${day.padStart(2, "0")}T${time}`;
 }
 
+export function toMarchEpochMs(shortTime) {
+  return Date.parse(toMarchTime(shortTime));
+}
+
 export function setMarchTime({ device }, shortTime) {
   device.clock.setNow(toMarchTime(shortTime));
 }
